@@ -1,0 +1,3 @@
+import type { enAuth } from '../en/auth';
+
+export const ptBrAuth: typeof enAuth = {};

@@ -1,0 +1,3 @@
+import type { enChat } from '../en/chat';
+
+export const ptBrChat: typeof enChat = {};

@@ -1,0 +1,3 @@
+import type { enComments } from '../en/comments';
+
+export const ptBrComments: typeof enComments = {};

@@ -1,0 +1,3 @@
+import type { enComposer } from '../en/composer';
+
+export const ptBrComposer: typeof enComposer = {};

@@ -1,0 +1,3 @@
+import type { enErrors } from '../en/errors';
+
+export const ptBrErrors: typeof enErrors = {};

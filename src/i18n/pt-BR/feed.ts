@@ -1,0 +1,3 @@
+import type { enFeed } from '../en/feed';
+
+export const ptBrFeed: typeof enFeed = {};

@@ -1,0 +1,3 @@
+import type { enLegal } from '../en/legal';
+
+export const ptBrLegal: typeof enLegal = {};

@@ -1,0 +1,3 @@
+import type { enMap } from '../en/map';
+
+export const ptBrMap: typeof enMap = {};

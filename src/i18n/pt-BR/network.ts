@@ -1,0 +1,3 @@
+import type { enNetwork } from '../en/network';
+
+export const ptBrNetwork: typeof enNetwork = {};

@@ -1,0 +1,3 @@
+import type { enNotifications } from '../en/notifications';
+
+export const ptBrNotifications: typeof enNotifications = {};

@@ -1,0 +1,3 @@
+import type { enPosts } from '../en/posts';
+
+export const ptBrPosts: typeof enPosts = {};

@@ -1,0 +1,3 @@
+import type { enProfileForm } from '../en/profileForm';
+
+export const ptBrProfileForm: typeof enProfileForm = {};

@@ -1,0 +1,3 @@
+import type { enProfiles } from '../en/profiles';
+
+export const ptBrProfiles: typeof enProfiles = {};

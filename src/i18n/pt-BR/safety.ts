@@ -1,0 +1,3 @@
+import type { enSafety } from '../en/safety';
+
+export const ptBrSafety: typeof enSafety = {};

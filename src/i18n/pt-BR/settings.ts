@@ -1,0 +1,3 @@
+import type { enSettings } from '../en/settings';
+
+export const ptBrSettings: typeof enSettings = {};

@@ -1,0 +1,3 @@
+import type { enShell } from '../en/shell';
+
+export const ptBrShell: typeof enShell = {};

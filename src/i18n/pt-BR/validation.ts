@@ -1,0 +1,3 @@
+import type { enValidation } from '../en/validation';
+
+export const ptBrValidation: typeof enValidation = {};
