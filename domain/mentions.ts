@@ -8,7 +8,7 @@ export type ActiveMention = TextRange & { query: string };
 /** These scripts put no space between a mention and the adjacent word. */
 const UNSPACED_SCRIPT = '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Hangul}\\p{sc=Thai}]';
 /** Wider than a handle's alphabet, so that "@andré" is one invalid word and not "@andr". */
-const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\p{L}\\p{Nd}_\\u0300-\\u036F]`;
+const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\u0300-\\u036F\\p{L}\\p{Nd}_]`;
 /** Format characters (Cf) are invisible, so they do not end a word. */
 const AT_WORD_PATTERN = new RegExp(
   `(?<!${WORD_CHARACTER})[@\\uFF20](?:\\p{Cf}*${WORD_CHARACTER})*`,
