@@ -39,7 +39,6 @@ export const enCommon = {
   free: 'Free',
   radius: 'Radius',
   distanceKm: '{{distanceKm}} km',
-  labelWithCount: '{{label}}, {{total}}',
   time: {
     now: 'just now',
     minutesAgo: '{{minutes}} min ago',

@@ -41,7 +41,6 @@ export const ptBrCommon: typeof enCommon = {
   free: 'Grátis',
   radius: 'Raio',
   distanceKm: '{{distanceKm}} km',
-  labelWithCount: '{{label}}, {{total}}',
   time: {
     now: 'agora',
     minutesAgo: 'há {{minutes}} min',

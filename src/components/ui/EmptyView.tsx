@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii } from '@/theme/radii';
+import { spacing } from '@/theme/spacing';
+import AppIcon from './AppIcon';
+import AppText from './AppText';
+import Button from './Button';
+import type { IconName } from './icons';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The next step. */
+  action?: { label: string; onPress: () => void; icon?: IconName };
+};
+
+export default function EmptyView({ icon, title, message, action }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.ring}>
+        <View style={styles.ring}>
+          <View style={styles.iconCircle}>
+            <AppIcon name={icon} size={32} color="primary" />
+          </View>
+        </View>
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {!!message && (
+          <AppText variant="subhead" color="onSurfaceVariant" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxxl,
+  },
+  ring: {
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: radii.capsule,
+  },
+  iconCircle: {
+    padding: spacing.xl,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primaryContainer,
+  },
+  text: { width: '100%', maxWidth: 320, gap: spacing.sm },
+}));
