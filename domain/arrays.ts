@@ -1,0 +1,9 @@
+export function removeDuplicates<T>(values: readonly T[]): T[] {
+  return [...new Set(values)];
+}
+
+export function splitIntoChunks<T>(values: readonly T[], chunkSize: number): T[][] {
+  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
+    values.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
