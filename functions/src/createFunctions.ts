@@ -1,0 +1,51 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import { onCall, type CallableOptions } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { FUNCTIONS_REGION } from '@domain/links';
+import { AppError } from '@domain/errors';
+import { getAuthUser } from './core/authorization';
+import type { Dependencies, ServerContext } from './core/context';
+import { convertToHttpsError } from './core/httpsError';
+import { runCallable } from './core/runCallable';
+import { resumeStalledJobs, runJob } from './jobs/runJob';
+import { syncSubscription } from './notifications/subscriptions';
+
+const options = { region: FUNCTIONS_REGION };
+/** 540 seconds is the longest timeout that an event function can have. */
+const longRunningOptions = { ...options, timeoutSeconds: 540 };
+
+export function createFunctions(
+  dependencies: Dependencies,
+  secrets: CallableOptions['secrets'] = [],
+): Record<string, unknown> {
+  const createContext = (): ServerContext => ({ ...dependencies, now: Timestamp.now() });
+
+  return {
+    // One endpoint serves every callable, so one warm instance answers any tap.
+    api: onCall({ ...options, secrets }, async (request) => {
+      try {
+        return await runCallable(request.data, {
+          ...createContext(),
+          user: getAuthUser(request.auth?.token),
+          ipAddress: request.rawRequest.ip ?? '',
+        });
+      } catch (error) {
+        throw error instanceof AppError ? convertToHttpsError(error) : error;
+      }
+    }),
+
+    runJob: onDocumentCreated(
+      { ...longRunningOptions, document: 'jobs/{jobId}', retry: true },
+      (event) => runJob(event.params.jobId, createContext()),
+    ),
+    syncSubscription: onDocumentWritten(
+      { ...options, document: 'notificationPrefs/{profileId}', retry: true },
+      (event) => syncSubscription(event.params.profileId),
+    ),
+
+    resumeStalledJobs: onSchedule({ ...longRunningOptions, schedule: 'every 60 minutes' }, () =>
+      resumeStalledJobs(createContext()),
+    ),
+  };
+}

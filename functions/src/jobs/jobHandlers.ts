@@ -1,0 +1,3 @@
+import type { JobHandler, JobKind } from './jobQueue';
+
+export const jobHandlers = {} as Record<JobKind, JobHandler>;
