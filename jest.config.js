@@ -41,7 +41,10 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,scripts,benchmarks}/**/__tests__/**/*.test.ts']),
-    createNodeProject('backend', ['<rootDir>/test/{functions,rules}/**/*.test.ts']),
+    {
+      ...createNodeProject('backend', ['<rootDir>/test/{functions,rules}/**/*.test.ts']),
+      setupFiles: ['<rootDir>/dev/server/connectAdminToEmulators.ts'],
+    },
     createAppProject('ios', ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}']),
     createAppProject('android', ['<rootDir>/src/__tests__/integration/acceptance/*.test.tsx']),
   ],

@@ -1,0 +1,1 @@
+export const DEV_OPERATOR = { operatorName: 'Earshot Demo', supportEmail: 'support@earshot.test' };

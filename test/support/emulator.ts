@@ -1,0 +1,30 @@
+import { DEV_PROJECT_ID, getDevServerUrl, getEmulatedFunctionsUrl } from '@dev/emulatorConfig';
+import { getEmulatorAddress } from '@dev/server/address';
+
+export const emulatorAddress = getEmulatorAddress();
+
+const { host, ports } = emulatorAddress;
+export const AUTH_URL = `http://${host}:${ports.auth}`;
+export const FIRESTORE_URL = `http://${host}:${ports.firestore}/v1`;
+export const DOCUMENTS_PATH = `projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
+export const FUNCTIONS_URL = getEmulatedFunctionsUrl(emulatorAddress);
+
+/** The emulators treat the token 'owner' as an administrator. */
+export async function postJson(url, body, token) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: JSON.stringify(body),
+  });
+  // JSON.parse creates the objects in Jest's realm, which response.json() does not.
+  return JSON.parse(await response.text());
+}
+
+export async function fetchCaughtMail(email) {
+  const query = new URLSearchParams({ to: email });
+  const response = await fetch(`${getDevServerUrl(emulatorAddress)}/mail?${query}`);
+  return response.json();
+}
