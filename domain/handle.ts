@@ -6,7 +6,9 @@ export const HANDLE_CHARACTERS_PATTERN = /^[a-z0-9_]+$/;
 
 /** Returns the stored form of a typed handle: "@Bob_Drums " is "bob_drums". Does not validate. */
 export function normalizeHandle(text: string): string {
+  // A Turkish keyboard capitalises i as İ, whose lower case keeps a combining dot.
   return normalizeStructuredInput(text)
+    .replaceAll('İ', 'i')
     .replace(/^[@ ]+/, '')
     .toLowerCase();
 }

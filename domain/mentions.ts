@@ -8,10 +8,11 @@ export type ActiveMention = TextRange & { query: string };
 /** These scripts put no space between a mention and the adjacent word. */
 const UNSPACED_SCRIPT = '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Hangul}\\p{sc=Thai}]';
 /** Wider than a handle's alphabet, so that "@andré" is one invalid word and not "@andr". */
-const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\u0300-\\u036F\\p{L}\\p{Nd}_]`;
-/** Format characters (Cf) are invisible, so they do not end a word. */
+const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\u0300-\\u036F\\p{L}\\p{Nd}\\p{Pc}]`;
+const INVISIBLE = '\\p{Default_Ignorable_Code_Point}';
+/** An @ that does not follow a word, and the word after it. */
 const AT_WORD_PATTERN = new RegExp(
-  `(?<!${WORD_CHARACTER})[@\\uFF20](?:\\p{Cf}*${WORD_CHARACTER})*`,
+  `[@\\uFF20](?<!${WORD_CHARACTER}${INVISIBLE}*.)(?:${INVISIBLE}*${WORD_CHARACTER})*`,
   'gu',
 );
 
@@ -56,14 +57,17 @@ export function findActiveMention(text: string, caretIndex: number): ActiveMenti
   return query.length <= HANDLE_LENGTH.max ? { ...range, query } : null;
 }
 
-/** Replaces `mention` with "@handle ", and returns the text with the caret index after it. */
+/**
+ * Replaces `mention` with "@handle". The returned caret index follows any adjacent punctuation and
+ * one space, so that the mention is no longer active.
+ */
 export function replaceActiveMention(
   text: string,
   mention: ActiveMention,
   handle: string,
 ): { text: string; caretIndex: number } {
-  const suffix = text.slice(mention.end);
-  const separator = /^[,.;:!?)]/.test(suffix) ? '' : ' ';
-  const prefix = `${text.slice(0, mention.start)}@${handle}${separator}`;
-  return { text: prefix + suffix.replace(/^ /, ''), caretIndex: prefix.length };
+  const punctuation = /^[,.;:!?)]+/.exec(text.slice(mention.end))?.[0] ?? '';
+  const prefix = `${text.slice(0, mention.start)}@${handle}${punctuation} `;
+  const suffix = text.slice(mention.end + punctuation.length).replace(/^ /, '');
+  return { text: prefix + suffix, caretIndex: prefix.length };
 }

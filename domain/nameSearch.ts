@@ -1,3 +1,4 @@
+import { normalizeSingleLine } from './text';
 import { buildSearchKey, buildWordKeys } from './wordKeys';
 
 /** In code points. Bounds a profile's index entries; `matchesNameQuery` checks the remainder. */
@@ -11,7 +12,7 @@ function buildProfileKeys(name: string, handle: string): string[] {
 /** Only whitespace separates terms, so "@bob_drums" and "O'Brien" are one selective term each. */
 function splitQueryTerms(query: string): string[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  return query.split(/\s+/).map(buildSearchKey).filter(Boolean);
+  return normalizeSingleLine(query).split(' ').map(buildSearchKey).filter(Boolean);
 }
 
 function listPrefixes(key: string): string[] {

@@ -12,6 +12,9 @@ const MAX_INPUT_LENGTH = 512;
 const AREA_CODE_LENGTHS = [2, 3];
 
 const WHATSAPP_LINK_PATTERN = /(?:wa\.me\/|whatsapp\S*[?&]phone=)(?:\+|%2B)?(\d+)/i;
+/** Brazilians write "0xx11", where xx stands for the caller's carrier code. */
+const CARRIER_PLACEHOLDER_PATTERN = /\b0 ?xx/i;
+const PARENTHESIZED_AREA_CODE_PATTERN = /\(\d+\)/;
 const NUMBER_PATTERN = /(?:\+[ (]*)?\d[\d ()./-]*\d/g;
 /** Mexico retired the 1 after its country code in 2019. WhatsApp still displays it. */
 const LEGACY_MEXICAN_PATTERN = /^(\+?52)1(\d{10})$/;
@@ -38,10 +41,13 @@ export function isMissingAreaCode(text: string, countryCode: string): boolean {
   const digits = extractDigits(text);
   const phoneNumber = digits === null ? undefined : parseDigits(digits, countryCode);
   if (!phoneNumber?.country || phoneNumber.isValid()) return false;
+  if (PARENTHESIZED_AREA_CODE_PATTERN.test(text)) return false;
 
   const { country, nationalNumber } = phoneNumber;
+  // An example number starts with a real area code, which in Argentina follows the mobile prefix 9.
+  const exampleNumber = examples[country].slice(country === 'AR' ? 1 : 0);
   return AREA_CODE_LENGTHS.some((length) => {
-    const areaCode = examples[country].slice(0, length);
+    const areaCode = exampleNumber.slice(0, length);
     return formatE164(areaCode + nationalNumber, country) !== null;
   });
 }
@@ -54,7 +60,7 @@ function extractDigits(text: string): string | null {
   const linkDigits = WHATSAPP_LINK_PATTERN.exec(input)?.[1];
   if (linkDigits) return `+${linkDigits.replace(LEGACY_BRAZILIAN_LINK_PATTERN, insertNinthDigit)}`;
 
-  const numbers = input.match(NUMBER_PATTERN);
+  const numbers = input.replace(CARRIER_PLACEHOLDER_PATTERN, '0').match(NUMBER_PATTERN);
   if (numbers?.length !== 1) return null;
   return numbers[0].replace(LEGACY_BRAZILIAN_PATTERN, insertNinthDigit).replace(/[^+\d]/g, '');
 }

@@ -3,17 +3,22 @@ import { normalizeStructuredInput } from './text';
 
 const MAX_INPUT_LENGTH = 64;
 
+/** The cent sign is excluded, because "50¢" is not 50.00. */
+const CURRENCY_SYMBOL = '(?!¢)\\p{Sc}';
 const CURRENCY_NAME = [
   ...CURRENCY_CODES,
   ...['real', 'reais', 'euros?', 'dollars?', 'd[oó]lar(?:es)?', 'pesos?', 'pounds?', 'libras?'],
   ...['kr', 'zł', 'kč', 'ft', 'fr', 'lei', 'rs', 'rp', 'rm', 'r', 's/', '円', '元', '원'],
 ].join('|');
 const CURRENCY_PREFIX_PATTERN = new RegExp(
-  `^(?:[a-z]{0,3} ?\\p{Sc}|(?:${CURRENCY_NAME})(?!\\p{L})\\.?) ?`,
+  `^(?:[a-z]{0,3} ?${CURRENCY_SYMBOL}|(?:${CURRENCY_NAME})(?!\\p{L})\\.?) ?`,
   'iu',
 );
 /** The letters before a trailing symbol are listed, because the "k" of "5k€" is a multiplier. */
-const CURRENCY_SUFFIX_PATTERN = new RegExp(` ?(?:(?:r|us)?\\p{Sc}|${CURRENCY_NAME})\\.?$`, 'iu');
+const CURRENCY_SUFFIX_PATTERN = new RegExp(
+  ` ?(?:(?:r|us)?${CURRENCY_SYMBOL}|${CURRENCY_NAME})\\.?$`,
+  'iu',
+);
 
 /** Captures the integer part, the decimal separator and up to two decimals. "50,-" has none. */
 const AMOUNT_PATTERN = /^(.*?)(?:([.,])(?:(\d{0,2})|\p{Pd}))?$/u;

@@ -12,7 +12,7 @@ const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
  * (U+20E3) and scripts such as Persian or Devanagari need theirs, so those do not match.
  */
 const REDUNDANT_INVISIBLE_PATTERN =
-  /(?<=^|[\u0300-\u036F]|[\s\p{P}\p{ASCII}\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}])\p{Default_Ignorable_Code_Point}+(?!\u20E3)/gu;
+  /(?<=^|[\u0300-\u036F]|[\s\p{P}\p{ASCII}\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}])(?<!\p{Extended_Pictographic})\p{Default_Ignorable_Code_Point}+(?!\u20E3)/gu;
 /** No script stacks more marks, and String.normalize is quadratic in the length of a stack. */
 const EXCESS_MARKS_PATTERN = /(\p{M}{10})\p{M}+/gu;
 /** Marks that people omit when they search. In other scripts a mark is a vowel or a consonant. */
@@ -70,6 +70,8 @@ export function normalizeStructuredInput(text: string): string {
     normalizeSingleLine(text.replace(BLANK_PATTERN, ' ').replace(INVISIBLE_PATTERN, ''))
       // Superscripts and fractions (No) are skipped because NFKC would turn "5²" into "52".
       .replace(/\P{No}{1,256}/gu, (chunk) => chunk.normalize('NFKC'))
+      // NFKC turns some letters into marks. Chunks bound its own cost, and this bounds the caller's.
+      .replace(EXCESS_MARKS_PATTERN, '$1')
       .replace(/(?!\d)\p{Nd}/gu, convertDigitToAscii)
   );
 }
@@ -109,6 +111,7 @@ export function normalizeEmail(text: string): string {
       // Keyboards insert a space after an accepted suggestion or a full stop.
       .replace(/ ?([@.]) ?/g, '$1')
       .replace(/[.,;]$/, '')
+      .replaceAll('\u2019', "'")
       .trim()
   );
 }

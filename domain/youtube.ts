@@ -4,10 +4,10 @@ export const YOUTUBE_ID_PATTERN = /^[\w-]{11}$/;
 
 const MAX_INPUT_LENGTH = 2048;
 
-/** Whitespace, and the quotes and brackets that surround a link in shared text. */
-const LINK_DELIMITER_PATTERN = /[\s"'<>*\p{Ps}\p{Pe}\p{Pi}\p{Pf}]/u;
-/** A label such as "Watch:" may precede the scheme, but another URL's host or path may not. */
-const SCHEME_PATTERN = /^(?:[^/]*https?:)?\/\//i;
+/** Whitespace, the quotes and brackets that surround a link in shared text, and a scheme. */
+const LINK_DELIMITER_PATTERN = /[\s"'<>*\p{Ps}\p{Pe}\p{Pi}\p{Pf}]|https?:/iu;
+/** "//", or a label such as "Watch:" whose last character cannot be part of a host or path. */
+const HOST_PREFIX_PATTERN = /^(?:\/\/|[^/]*[^\w./@-])/;
 const SUBDOMAIN_PATTERN = /^(?:www|m|music)\./i;
 /** "videoseries" and "live_stream" are embed paths that have the length of an id. */
 const VIDEO_LINK_PATTERNS = [
@@ -30,7 +30,7 @@ export function parseYouTubeId(text: string): string | null {
 }
 
 function extractVideoId(link: string): string | null {
-  const hostAndPath = link.replace(SCHEME_PATTERN, '').replace(SUBDOMAIN_PATTERN, '');
+  const hostAndPath = link.replace(HOST_PREFIX_PATTERN, '').replace(SUBDOMAIN_PATTERN, '');
   for (const pattern of VIDEO_LINK_PATTERNS) {
     const videoId = pattern.exec(hostAndPath)?.[1];
     if (videoId && YOUTUBE_ID_PATTERN.test(videoId)) return videoId;
