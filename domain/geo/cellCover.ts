@@ -1,5 +1,9 @@
 import type { Coordinates } from './coordinates';
-import { calculateDistanceKm, calculateDistanceToBoundsKm } from './distance';
+import {
+  calculateDistanceToBoundsKm,
+  calculateDistanceToFarthestCornerKm,
+  type Circle,
+} from './distance';
 import {
   encodeBase32,
   findContainingCell,
@@ -16,10 +20,7 @@ import {
  */
 const PREFIX_BIT_LENGTHS = [0, 4, 8, 12, 14, 16, 17, 18, 19, 20, 21, 22, 23, 24, 25, 26, 27, 28];
 
-type Circle = { center: Coordinates; radiusKm: number };
-
-type CoverCell = {
-  bits: string;
+type CoverCell = GeohashCell & {
   /** Distance by which the cell's farthest corner is outside the circle. */
   overshootKm: number;
   /** The cells of the next stored length that intersect the circle; empty at the longest length. */
@@ -49,36 +50,11 @@ function findIntersectingCells(
 
 function createCoverCell(cell: GeohashCell, circle: Circle): CoverCell {
   const nextBitLength = PREFIX_BIT_LENGTHS.find((bitLength) => bitLength > cell.bits.length);
-  const cornerDistancesKm = [cell.south, cell.north].flatMap((lat) =>
-    [cell.west, cell.east].map((lng) => calculateDistanceKm(circle.center, { lat, lng })),
-  );
   return {
-    bits: cell.bits,
-    overshootKm: Math.max(...cornerDistancesKm) - circle.radiusKm,
+    ...cell,
+    overshootKm: calculateDistanceToFarthestCornerKm(circle.center, cell) - circle.radiusKm,
     children: nextBitLength === undefined ? [] : findIntersectingCells(cell, nextBitLength, circle),
   };
-}
-
-/**
- * The keys of at most `maxCellCount` disjoint cells that cover the circle. For every point in the
- * circle, exactly one key of `getGeohashPrefixes(point)` is among them. The cover is tightened
- * greedily: the cell that extends farthest outside the circle is split until no split fits.
- */
-export function coverCircleWithPrefixes(
-  center: Coordinates,
-  radiusKm: number,
-  maxCellCount: number,
-): string[] {
-  const circle = { center, radiusKm };
-  let cover = [createCoverCell(ROOT_CELL, circle)];
-  for (;;) {
-    const cellToSplit = findCellToSplit(cover, maxCellCount);
-    if (!cellToSplit) return cover.map((cell) => formatPrefix(cell.bits));
-    cover = [
-      ...cover.filter((cell) => cell !== cellToSplit),
-      ...cellToSplit.children.map((child) => createCoverCell(child, circle)),
-    ];
-  }
 }
 
 function findCellToSplit(cover: CoverCell[], maxCellCount: number): CoverCell | undefined {
@@ -87,4 +63,29 @@ function findCellToSplit(cover: CoverCell[], maxCellCount: number): CoverCell | 
     .filter(({ overshootKm }) => overshootKm > 0)
     .filter(({ children }) => children.length > 0 && children.length <= maxChildCount)
     .sort((first, second) => second.overshootKm - first.overshootKm)[0];
+}
+
+/**
+ * At most `maxCellCount` disjoint cells that cover `circle`. The cover is tightened greedily: the
+ * cell that extends farthest outside the circle is split until no split fits.
+ */
+export function coverCircle(circle: Circle, maxCellCount: number): GeohashCell[] {
+  let cover = [createCoverCell(ROOT_CELL, circle)];
+  for (;;) {
+    const cellToSplit = findCellToSplit(cover, maxCellCount);
+    if (!cellToSplit) return cover;
+    cover = [
+      ...cover.filter((cell) => cell !== cellToSplit),
+      ...cellToSplit.children.map((child) => createCoverCell(child, circle)),
+    ];
+  }
+}
+
+/** For every point in the circle, exactly one key of `getGeohashPrefixes(point)` is returned. */
+export function coverCircleWithPrefixes(
+  center: Coordinates,
+  radiusKm: number,
+  maxCellCount: number,
+): string[] {
+  return coverCircle({ center, radiusKm }, maxCellCount).map((cell) => formatPrefix(cell.bits));
 }

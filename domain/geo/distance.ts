@@ -5,6 +5,8 @@ const EARTH_RADIUS_KM = 6371;
 /** A latitude and longitude rectangle, in degrees. It never crosses the antimeridian. */
 export type Bounds = { south: number; north: number; west: number; east: number };
 
+export type Circle = { center: Coordinates; radiusKm: number };
+
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
@@ -39,6 +41,14 @@ export function calculateDistanceToBoundsKm(point: Coordinates, bounds: Bounds):
   const isOnEdge = nearestMeridianLat > bounds.south && nearestMeridianLat < bounds.north;
   const candidateLats = isOnEdge ? [nearestMeridianLat] : [bounds.south, bounds.north];
   return Math.min(...candidateLats.map((lat) => calculateDistanceKm(point, { lat, lng })));
+}
+
+export function calculateDistanceToFarthestCornerKm(point: Coordinates, bounds: Bounds): number {
+  const corners = [bounds.south, bounds.north].flatMap((lat) => [
+    { lat, lng: bounds.west },
+    { lat, lng: bounds.east },
+  ]);
+  return Math.max(...corners.map((corner) => calculateDistanceKm(point, corner)));
 }
 
 function findNearestLongitude(lng: number, { west, east }: Bounds): number {

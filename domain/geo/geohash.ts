@@ -49,3 +49,12 @@ export function encodeBase32(bits: string): string {
 export function encodeGeohash(point: Coordinates, precision: number): string {
   return encodeBase32(findContainingCell(point, precision * BITS_PER_CHARACTER).bits);
 }
+
+/** The geohashes for which `start <= geohash < end`. */
+export type GeohashRange = { start: string; end: string };
+
+export function getGeohashRange({ bits }: GeohashCell): GeohashRange {
+  const lastGeohash = encodeBase32(bits.padEnd(GEOHASH_BIT_LENGTH, '1'));
+  // '~' sorts after every base 32 character.
+  return { start: encodeBase32(bits), end: `${lastGeohash}~` };
+}
