@@ -1,6 +1,9 @@
 import { MAX_MESSAGE_LENGTH } from './limits';
+import { truncateText } from './text';
 import type { EpochMs } from './time';
 import { multilineSchema } from './validation';
+
+const MAX_PREVIEW_LENGTH = 200;
 
 export type Conversation = {
   /** See getPairId. */
@@ -32,3 +35,17 @@ export type Message = {
 export const messageTextSchema = multilineSchema
   .min(1, 'textRequired')
   .max(MAX_MESSAGE_LENGTH, 'messageTooLong');
+
+/** A conversation's `lastMessageText`: enough for a list row or an alert. */
+export function buildMessagePreview(text: string): string {
+  return truncateText(text, MAX_PREVIEW_LENGTH);
+}
+
+export function buildUnreadFields(
+  unreadCounts: Conversation['unreadCounts'],
+): Pick<Conversation, 'unreadCounts' | 'unreadProfileIds'> {
+  const unreadProfileIds = Object.entries(unreadCounts)
+    .filter(([, unreadCount]) => unreadCount > 0)
+    .map(([profileId]) => profileId);
+  return { unreadCounts, unreadProfileIds };
+}
