@@ -1,4 +1,11 @@
-import type { Engagement, Genre, Instrument, PostCategory, PriceUnit } from './catalog';
+import {
+  isSeekingCategory,
+  type Engagement,
+  type Genre,
+  type Instrument,
+  type PostCategory,
+  type PriceUnit,
+} from './catalog';
 import type { POST_DURATIONS_DAYS } from './limits';
 import type { ProfileSummary } from './profile';
 import type { LocationPrecision } from './profileLocation';
@@ -55,7 +62,6 @@ export type Post = {
 };
 
 export type Interest = {
-  /** `${postId}_${profileId}` */
   id: string;
   postId: string;
   profileId: string;
@@ -63,6 +69,24 @@ export type Interest = {
   postProfileId: string;
   createdAt: EpochMs;
 };
+
+export function getInterestId(postId: string, profileId: string): string {
+  return `${postId}_${profileId}`;
+}
+
+/** A gig requires a date, and a seeking post may have one. */
+export function hasEventDate(category: PostCategory): boolean {
+  return category === 'gig_event' || isSeekingCategory(category);
+}
+
+/** A new or changed date must be in the future. An edit may keep a date that has passed. */
+export function isEventDateAllowed(
+  eventAt: EpochMs | null,
+  savedEventAt: EpochMs | null,
+  now: EpochMs,
+): boolean {
+  return eventAt === null || eventAt === savedEventAt || eventAt > now;
+}
 
 export type PostState = Post['status'] | 'filled';
 

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { ENGAGEMENTS, GENRES, INSTRUMENTS, POST_CATEGORIES, PRICE_UNITS } from './catalog';
+import {
+  ENGAGEMENTS,
+  GENRES,
+  INSTRUMENTS,
+  isSeekingCategory,
+  POST_CATEGORIES,
+  PRICE_UNITS,
+} from './catalog';
 import {
   DISCOUNT_PCT,
   MAX_POST_BODY_LENGTH,
@@ -8,6 +15,7 @@ import {
   MAX_PRICE_CENTS,
   POST_DURATIONS_DAYS,
 } from './limits';
+import { hasEventDate } from './post';
 import { parseDiscountPct, parsePriceCents } from './price';
 import {
   createParsedTextSchema,
@@ -32,7 +40,10 @@ function isValidTimeZone(timeZone: string): boolean {
 
 export const postDurationSchema = z.literal(POST_DURATIONS_DAYS);
 
-/** "The date is in the future" depends on the clock, so the form and the function check it apart. */
+/**
+ * Drops the fields that the category does not have, so the form can keep what was typed under
+ * another category. It has no clock: the form and the function also call `isEventDateAllowed`.
+ */
 export const postFieldsSchema = z
   .object({
     category: z.enum(POST_CATEGORIES, 'categoryRequired'),
@@ -67,7 +78,18 @@ export const postFieldsSchema = z
     path: ['eventAt'],
     error: 'eventDateRequired',
   })
-  .transform(({ youtubeLinks, ...fields }) => ({ ...fields, youtubeIds: youtubeLinks }));
+  .transform(({ youtubeLinks, ...fields }) => {
+    const isSeeking = isSeekingCategory(fields.category);
+    return {
+      ...fields,
+      youtubeIds: youtubeLinks,
+      priceUnit: fields.price ? fields.priceUnit : null,
+      eventAt: hasEventDate(fields.category) ? fields.eventAt : null,
+      instruments: isSeeking ? fields.instruments : [],
+      genres: isSeeking ? fields.genres : [],
+      engagement: isSeeking ? fields.engagement : null,
+    };
+  });
 
 /** Uploaded photo URLs. They exist only after the fields are valid and the uploads have finished. */
 export const postMediaSchema = z
