@@ -10,6 +10,7 @@ import { convertToHttpsError } from './core/httpsError';
 import { runCallable } from './core/runCallable';
 import { resumeStalledJobs, runJob } from './jobs/runJob';
 import { syncSubscription } from './notifications/subscriptions';
+import { expirePosts } from './posts/postExpiry';
 
 const options = { region: FUNCTIONS_REGION };
 /** 540 seconds is the longest timeout that an event function can have. */
@@ -44,6 +45,9 @@ export function createFunctions(
       (event) => syncSubscription(event.params.profileId),
     ),
 
+    expirePosts: onSchedule({ ...longRunningOptions, schedule: 'every 15 minutes' }, () =>
+      expirePosts(createContext()),
+    ),
     resumeStalledJobs: onSchedule({ ...longRunningOptions, schedule: 'every 60 minutes' }, () =>
       resumeStalledJobs(createContext()),
     ),

@@ -10,6 +10,7 @@ import { readDocument, runTransaction } from '../core/transaction';
 import { sendPushes, type Delivery } from '../notifications/notify';
 import { loadReachablePost } from '../posts/loadPost';
 import { loadReachableRecipient, type Recipient } from '../safety/reachability';
+import { rejectBlockedTerms } from '../safety/textFilter';
 import { adjustCommentCounters } from './commentCounters';
 import { loadMentionedRecipients, notifyCommentRecipients } from './commentRecipients';
 

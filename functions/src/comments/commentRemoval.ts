@@ -36,7 +36,10 @@ export async function prepareCommentRemoval(
 /** Undoes a Hide from the copy made before it. Writes nothing unless the comment is still hidden. */
 export async function prepareCommentRestore(
   transaction: Transaction,
-  originalComment: Stored<PostComment>,
+  originalComment: Pick<
+    PostComment,
+    'id' | 'postId' | 'profileId' | 'text' | 'mentions' | 'mentionHandles'
+  >,
 ): Promise<PendingWrite> {
   const { id, postId, profileId, text, mentions, mentionHandles } = originalComment;
   const reference = collections.comments.doc(id);

@@ -12,12 +12,12 @@ export type NotificationEvent = Pick<
   Stored<AppNotification>,
   'kind' | 'actorProfileId' | 'targetType' | 'targetId'
 > &
-  Partial<Pick<Stored<AppNotification>, 'postId' | 'connectionEvent' | 'purgeAt'>>;
+  Partial<Pick<Stored<AppNotification>, 'id' | 'postId' | 'connectionEvent' | 'purgeAt'>>;
 
 /** A written notification that still has to be pushed to its account's devices. */
 export type Delivery = { accountId: string; notification: Stored<AppNotification> };
 
-/** Replaces any notification of the same recipient, kind and target. */
+/** Replaces any notification with the same id, by default that of recipient, kind and target. */
 export function writeNotification(
   transaction: Transaction,
   recipient: Pick<Recipient, 'profileId' | 'accountId'>,
