@@ -1,7 +1,17 @@
 import { createAccount } from './accounts/createAccount';
+import { markConversationRead } from './chat/markConversationRead';
+import { sendMessage } from './chat/sendMessage';
 import { addComment } from './comments/addComment';
 import { deleteComment } from './comments/deleteComment';
 import type { CallableHandlers } from './core/context';
+import { setBlockedTerm } from './moderation/setBlockedTerm';
+import {
+  acceptConnection,
+  declineConnection,
+  removeConnection,
+  requestConnection,
+} from './network/connections';
+import { registerPushDevice, unregisterPushDevice } from './notifications/pushDevices';
 import { getWhatsAppNumber } from './posts/getWhatsAppNumber';
 import { deletePost, renewPost, setPostFilled } from './posts/postStatus';
 import { publishPost } from './posts/publishPost';
@@ -11,6 +21,8 @@ import { createProfile } from './profiles/createProfile';
 import { checkHandle } from './profiles/handles';
 import { recordActivity } from './profiles/recordActivity';
 import { updateProfile } from './profiles/updateProfile';
+import { blockProfile } from './safety/blockProfile';
+import { unblockProfile } from './safety/unblockProfile';
 
 export const callableHandlers: Partial<CallableHandlers> = {
   createAccount,
@@ -30,4 +42,20 @@ export const callableHandlers: Partial<CallableHandlers> = {
 
   addComment,
   deleteComment,
+
+  requestConnection,
+  acceptConnection,
+  declineConnection,
+  removeConnection,
+
+  sendMessage,
+  markConversationRead,
+
+  registerPushDevice,
+  unregisterPushDevice,
+
+  blockProfile,
+  unblockProfile,
+
+  setBlockedTerm,
 };
