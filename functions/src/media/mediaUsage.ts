@@ -8,11 +8,11 @@ import { readDocuments, type PendingWrite } from '../core/transaction';
 
 export type MediaFile = {
   id: string;
-  /** Null until every chunk is stored, so nothing can use an interrupted upload. */
+  /** Null while chunks are being written or deleted, so nothing can use an incomplete file. */
   url: string | null;
   accountId: string;
-  /** The path that the app chose. Uploading to it again addresses the same file. */
-  path: string;
+  /** The hash of the upload's path and bytes, by which a retry finds the file. */
+  uploadKey: string;
   /** Paths of the documents that show the file. */
   usedBy: string[];
   /** False for an upload that only a draft refers to. */
