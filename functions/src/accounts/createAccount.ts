@@ -4,6 +4,7 @@ import { AppError } from '@domain/errors';
 import { collections } from '../core/collections';
 import type { AuthContext } from '../core/context';
 import { readDocument, runTransaction } from '../core/transaction';
+import { sessionCutoffs } from './revokeSessions';
 
 /** Idempotent: an existing account is left unchanged. */
 export async function createAccount(
@@ -11,12 +12,20 @@ export async function createAccount(
   { user, now }: AuthContext,
 ): Promise<void> {
   await runTransaction(async (transaction) => {
-    const [account, tombstone] = await Promise.all([
+    const [account, tombstone, cutoff] = await Promise.all([
       readDocument(transaction, collections.accounts.doc(user.uid)),
       readDocument(transaction, collections.deletedAccounts.doc(user.uid)),
+      readDocument(transaction, sessionCutoffs.doc(user.uid)),
     ]);
     if (tombstone) throw new AppError('SESSION_REVOKED', `Account ${user.uid} was deleted`);
     if (account) return;
+    const minAuthTimeSeconds = cutoff?.minAuthTimeSeconds ?? 0;
+    if (user.authTimeSeconds < minAuthTimeSeconds) {
+      throw new AppError(
+        'SESSION_REVOKED',
+        `auth_time is before the cut-off ${minAuthTimeSeconds}`,
+      );
+    }
 
     transaction.create(collections.accounts.doc(user.uid), {
       id: user.uid,
@@ -28,7 +37,7 @@ export async function createAccount(
       language: input.language,
       termsVersion: input.acceptedTermsVersion,
       termsAcceptedAt: now,
-      minAuthTimeSeconds: 0,
+      minAuthTimeSeconds,
       createdAt: now,
     });
     transaction.create(collections.blockLists.doc(user.uid), EMPTY_BLOCK_LIST);
