@@ -1,4 +1,5 @@
 import { createAccount } from './accounts/createAccount';
+import { deleteAccount } from './accounts/deleteAccount';
 import { markConversationRead } from './chat/markConversationRead';
 import { sendMessage } from './chat/sendMessage';
 import { addComment } from './comments/addComment';
@@ -18,18 +19,25 @@ import { publishPost } from './posts/publishPost';
 import { setInterest } from './posts/setInterest';
 import { updatePost } from './posts/updatePost';
 import { createProfile } from './profiles/createProfile';
+import { deleteProfile } from './profiles/deleteProfile';
 import { checkHandle } from './profiles/handles';
 import { recordActivity } from './profiles/recordActivity';
 import { updateProfile } from './profiles/updateProfile';
 import { blockProfile } from './safety/blockProfile';
 import { unblockProfile } from './safety/unblockProfile';
+import { redeemSignInCode } from './signIn/redeemSignInCode';
+import { requestSignInLink } from './signIn/requestSignInLink';
 
 export const callableHandlers: Partial<CallableHandlers> = {
+  requestSignInLink,
+  redeemSignInCode,
   createAccount,
+  deleteAccount,
 
   checkHandle,
   createProfile,
   updateProfile,
+  deleteProfile,
   recordActivity,
 
   publishPost,

@@ -1,10 +1,14 @@
+import { eraseAccount } from '../accounts/eraseAccount';
 import { notifyNearbyProfiles } from '../notifications/notifyNearbyProfiles';
 import { erasePost } from '../posts/erasePost';
 import { syncProfilePosts } from '../posts/syncProfilePosts';
+import { eraseProfile } from '../profiles/eraseProfile';
 import type { JobHandler, JobKind } from './jobQueue';
 
-export const jobHandlers = {
+export const jobHandlers: Record<JobKind, JobHandler> = {
   notifyNearbyProfiles,
   syncProfilePosts,
   erasePost,
-} as Record<JobKind, JobHandler>;
+  eraseProfile,
+  eraseAccount,
+};

@@ -59,7 +59,7 @@ async function addInterest(
 }
 
 /** Withdrawing contacts nobody, so it works in every state of the post and despite a block. */
-async function removeInterest(
+export async function removeInterest(
   transaction: Transaction,
   { profileId, postId }: PostRequest,
 ): Promise<void> {
