@@ -11,8 +11,8 @@ import ProfileTypeBadge from './ProfileTypeBadge';
 
 const SIZES = {
   tiny: { diameter: 26, badgeSize: 14, fontSize: 11 },
-  small: { diameter: 36, badgeSize: 18, fontSize: 13 },
-  medium: { diameter: 44, badgeSize: 21, fontSize: 16 },
+  small: { diameter: 36, badgeSize: 18, fontSize: 12 },
+  medium: { diameter: 44, badgeSize: 20, fontSize: 15 },
   large: { diameter: 56, badgeSize: 24, fontSize: 20 },
   hero: { diameter: 88, badgeSize: 32, fontSize: 32 },
 };
@@ -90,8 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
   deleted: { backgroundColor: colors.outlineVariant },
   badge: {
     position: 'absolute',
-    right: -3,
-    bottom: -3,
+    right: -4,
+    bottom: -5,
     borderWidth: 2,
     borderColor: colors.surface,
   },

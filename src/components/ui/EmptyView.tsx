@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
@@ -7,6 +7,9 @@ import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Button from './Button';
 import type { IconName } from './icons';
+
+// In a shorter window the illustration would push the action under the tab capsule.
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 700;
 
 type Props = {
   icon: IconName;
@@ -18,15 +21,18 @@ type Props = {
 
 export default function EmptyView({ icon, title, message, action }: Props): ReactElement {
   const styles = useStyles();
+  const hasIllustration = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
   return (
     <View style={styles.container}>
-      <View style={styles.ring}>
+      {hasIllustration && (
         <View style={styles.ring}>
-          <View style={styles.iconCircle}>
-            <AppIcon name={icon} size={32} color="primary" />
+          <View style={styles.ring}>
+            <View style={styles.iconCircle}>
+              <AppIcon name={icon} size={32} color="primary" />
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -49,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xl,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxxl,
+    paddingVertical: spacing.xxl,
   },
   ring: {
     padding: spacing.md,

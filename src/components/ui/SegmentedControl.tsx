@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { radii } from '@/theme/radii';
@@ -20,7 +20,7 @@ type Props<T> = {
   role?: 'tab' | 'radio';
 };
 
-/** Segments wrap onto further rows when large text or long labels do not fit in one. */
+/** The track scrolls horizontally when large text or long labels exceed its width. */
 export default function SegmentedControl<T extends string | number>({
   options,
   value,
@@ -36,7 +36,15 @@ export default function SegmentedControl<T extends string | number>({
   }
 
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.track}>
+    <ScrollView
+      horizontal
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.segments}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -58,17 +66,18 @@ export default function SegmentedControl<T extends string | number>({
           </AppPressable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 0,
+    flexShrink: 0,
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.surfaceVariant,
   },
+  segments: { flexGrow: 1 },
   target: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
@@ -76,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.capsule,
   },
   selectedSegment: {

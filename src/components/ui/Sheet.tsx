@@ -99,6 +99,8 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outlineFloating,
     borderRadius: radii.sheet,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
