@@ -9,10 +9,10 @@ import {
 } from './searchEstimates';
 import { getCutoffKm, type GeoItem, type PendingCell, type SearchState } from './searchState';
 
-/** A cell that is expected to waste more reads than this justifies a round trip of counts. */
-const SPLIT_THRESHOLD_READS = 24;
 /** A split continues until no part is expected to waste more reads than this. */
 const SPLIT_TARGET_READS = 8;
+/** A split costs a round trip, so a cell may waste this share of the search's reads without one. */
+const TOLERATED_WASTE_SHARE = 0.08;
 
 export type CellFetch<T extends GeoItem> = { cell: PendingCell<T>; limit: number };
 
@@ -33,7 +33,15 @@ function estimateWastedReads(
   return itemCount - Math.min(nearCount, state.targetCount / estimateMatchRate(state));
 }
 
-/** Halves `cell` recursively, which gives small cells along the scan radius and large ones elsewhere. */
+/** The wasted reads above which one of `cells` is split instead of fetched. */
+function calculateToleratedWaste(state: SearchState, cells: PendingCell[]): number {
+  const availableReads = cells.reduce((sum, cell) => sum + cell.unreadCount, state.fetchedCount);
+  const expectedReads = Math.min(availableReads, state.targetCount / estimateMatchRate(state));
+  // Below SPLIT_TARGET_READS, subdivideCell would return the cell whole and the search would loop.
+  return Math.max(SPLIT_TARGET_READS, expectedReads * TOLERATED_WASTE_SHARE);
+}
+
+/** Halves `cell` recursively, into small cells along the scan radius and large ones elsewhere. */
 function subdivideCell(
   state: SearchState,
   cell: SearchCell,
@@ -84,11 +92,12 @@ function planFetches<T extends GeoItem>(
 export function planNextStep<T extends GeoItem>(state: SearchState<T>): SearchStep<T> {
   const scanRadiusKm = estimateScanRadiusKm(state);
   const cells = state.pendingCells.filter((cell) => cell.minDistanceKm <= scanRadiusKm);
+  const toleratedWaste = calculateToleratedWaste(state, cells);
   const parents = cells.filter(
     (cell) =>
       // Splitting a partly read cell would read its first items again.
       cell.lastReadItem === undefined &&
-      estimateWastedReads(state, cell, cell.unreadCount, scanRadiusKm) > SPLIT_THRESHOLD_READS,
+      estimateWastedReads(state, cell, cell.unreadCount, scanRadiusKm) > toleratedWaste,
   );
   const children = parents.flatMap((cell) =>
     subdivideCell(state, cell, cell.unreadCount, scanRadiusKm),
