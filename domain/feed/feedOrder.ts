@@ -31,7 +31,7 @@ export function compareSortKeys<T>(order: FeedOrder<T>, first: SortKey, second: 
     : compareAscending(second, first);
 }
 
-export function sortFeedItems<T>(order: FeedOrder<T>, items: T[]): T[] {
+export function sortFeedItems<T>(order: FeedOrder<NoInfer<T>>, items: T[]): T[] {
   return [...items].sort((first, second) =>
     compareSortKeys(order, order.getSortKey(first), order.getSortKey(second)),
   );
