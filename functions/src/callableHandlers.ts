@@ -5,7 +5,9 @@ import { sendMessage } from './chat/sendMessage';
 import { addComment } from './comments/addComment';
 import { deleteComment } from './comments/deleteComment';
 import type { CallableHandlers } from './core/context';
+import { resolveReport } from './moderation/resolveReport';
 import { setBlockedTerm } from './moderation/setBlockedTerm';
+import { undoModerationAction } from './moderation/undoModerationAction';
 import {
   acceptConnection,
   declineConnection,
@@ -24,11 +26,12 @@ import { checkHandle } from './profiles/handles';
 import { recordActivity } from './profiles/recordActivity';
 import { updateProfile } from './profiles/updateProfile';
 import { blockProfile } from './safety/blockProfile';
+import { submitReport } from './safety/submitReport';
 import { unblockProfile } from './safety/unblockProfile';
 import { redeemSignInCode } from './signIn/redeemSignInCode';
 import { requestSignInLink } from './signIn/requestSignInLink';
 
-export const callableHandlers: Partial<CallableHandlers> = {
+export const callableHandlers: CallableHandlers = {
   requestSignInLink,
   redeemSignInCode,
   createAccount,
@@ -64,6 +67,9 @@ export const callableHandlers: Partial<CallableHandlers> = {
 
   blockProfile,
   unblockProfile,
+  submitReport,
 
+  resolveReport,
+  undoModerationAction,
   setBlockedTerm,
 };

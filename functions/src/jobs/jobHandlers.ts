@@ -1,4 +1,5 @@
 import { eraseAccount } from '../accounts/eraseAccount';
+import { syncPostVisibility } from '../moderation/syncPostVisibility';
 import { notifyNearbyProfiles } from '../notifications/notifyNearbyProfiles';
 import { erasePost } from '../posts/erasePost';
 import { syncProfilePosts } from '../posts/syncProfilePosts';
@@ -8,6 +9,7 @@ import type { JobHandler, JobKind } from './jobQueue';
 export const jobHandlers: Record<JobKind, JobHandler> = {
   notifyNearbyProfiles,
   syncProfilePosts,
+  syncPostVisibility,
   erasePost,
   eraseProfile,
   eraseAccount,

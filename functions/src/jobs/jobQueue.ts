@@ -4,7 +4,12 @@ import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 
 export type JobKind =
-  'notifyNearbyProfiles' | 'syncProfilePosts' | 'erasePost' | 'eraseProfile' | 'eraseAccount';
+  | 'notifyNearbyProfiles'
+  | 'syncProfilePosts'
+  | 'syncPostVisibility'
+  | 'erasePost'
+  | 'eraseProfile'
+  | 'eraseAccount';
 
 /** Work that is too large for one transaction. It holds an id only and reads current documents. */
 export type Job = { kind: JobKind; targetId: string; cursor: string | null; createdAt: EpochMs };

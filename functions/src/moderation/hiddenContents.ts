@@ -7,7 +7,10 @@ export type HiddenTarget =
   | ({ type: 'comment' } & Pick<PostComment, 'id' | 'text' | 'mentions' | 'mentionHandles'>)
   | { type: 'message'; id: string; conversationId: string; text: string };
 
-/** `hiddenContents/{actionId}`: server-only. Undo restores nothing once this is deleted. */
+/**
+ * Server-only: one reason for which a target is hidden, usually stored under its action's id. Undo
+ * restores nothing once this is deleted.
+ */
 export type HiddenContent = {
   /** The author. */
   profileId: string;
