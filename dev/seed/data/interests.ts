@@ -1,0 +1,42 @@
+import { LONG_TEXT_INTERESTS } from './longText';
+
+/** By post slug: the handles of the interested profiles. */
+export const INTERESTS: Record<string, string[]> = {
+  'bassist-friday': [
+    'wesley_baixo',
+    'bia_baixo',
+    'jonas_groove',
+    'otavio_bass',
+    'kiko_punk',
+    'malu_bass',
+  ],
+  'live-at-porao': [
+    'lia_sax',
+    'bob_drums',
+    'vera_vox',
+    'ju_cavaco',
+    'dandara_pandeiro',
+    'caetano_trompete',
+    'juninho_tanta',
+    'pri_moura',
+    'murilo_rima',
+    'sofia_arantes',
+    'pedro_galvao',
+    'rosa_zabumba',
+  ],
+  'jazz-jam': ['nina_keys', 'bob_drums', 'davi_guitar', 'yumi_drums', 'elias_teclas'],
+  'jazz-drummer': ['yumi_drums', 'teo_bateria'],
+  'album-launch': ['helena_canta', 'pedro_galvao', 'analu_viola', 'marta_cello'],
+  'synth-night': ['iris_synth', 'dj_kelly_a', 'sinal_ocupado'],
+  'samba-saturday': ['ju_cavaco', 'icaro_bandolim', 'juninho_tanta'],
+  'rehearsal-room': ['fio_220', 'esquina_modal', 'rafa_batera'],
+  'bob-seeks-band': ['esquina_modal', 'bigband_viaduto'],
+  'wedding-keys': ['elias_teclas'],
+  'guitar-setup': ['davi_guitar'],
+  'nina-singer': ['helena_canta', 'pri_moura', 'vera_vox'],
+  'nina-filled': ['lia_sax'],
+  'piano-lessons': ['sofia_arantes', 'malu_bass'],
+  'lumen-thursday': ['davi_guitar', 'cecilia_violino'],
+  'trial-month': ['sofia_arantes'],
+  ...LONG_TEXT_INTERESTS,
+};
