@@ -4,7 +4,7 @@ import { compareSortKeys, sortFeedItems, type FeedOrder, type SortKey } from './
 /** Fetches 15% more than the estimate, because a short page costs another round trip. */
 const FETCH_MARGIN = 1.15;
 
-/** Returns the first `limit` items after `startAfter` in the feed's order; fewer only at its end. */
+/** Returns the first `limit` items after `startAfter` in feed order; fewer only at the end. */
 export type FeedSource<T> = (limit: number, startAfter: SortKey | null) => Promise<T[]>;
 
 type SourcePosition = { lastReadKey: SortKey | null; isExhausted: boolean };
