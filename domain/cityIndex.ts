@@ -1,4 +1,5 @@
 import type { City } from './city';
+import type { Coordinates } from './geo/coordinates';
 import { buildSearchKey, buildWordKeys } from './wordKeys';
 
 export type SourceCity = City & {
@@ -87,10 +88,15 @@ function compareKeys([a]: readonly [string, unknown], [b]: readonly [string, unk
   return a < b ? -1 : 1;
 }
 
-export function getRowRegion(index: CityIndex, [name, regionIndex]: CityRow): RegionRow {
-  const region = index.regions[regionIndex];
-  if (!region) throw new RangeError(`regionIndex ${regionIndex} of city "${name}" is out of range`);
+// These accessors run for thousands of rows, and array destructuring would allocate an iterator.
+export function getRowRegion(index: CityIndex, row: CityRow): RegionRow {
+  const region = index.regions[row[1]];
+  if (!region) throw new RangeError(`regionIndex ${row[1]} of city "${row[0]}" is out of range`);
   return region;
+}
+
+export function getRowCenter(row: CityRow): Coordinates {
+  return { lat: row[2], lng: row[3] };
 }
 
 export function getRowPopulation(row: CityRow): number {

@@ -1,11 +1,13 @@
 import type { City } from './city';
 import {
   convertRowToCity,
+  getRowCenter,
   getRowPopulation,
   getRowRegion,
   type CityIndex,
   type CityRow,
   type KeyEntry,
+  type RegionRow,
 } from './cityIndex';
 import type { Coordinates } from './geo/coordinates';
 import { calculateDistanceKm } from './geo/distance';
@@ -15,17 +17,16 @@ import { buildSearchKey } from './wordKeys';
 const MAX_QUERY_LENGTH = 120;
 const MAX_RESULT_COUNT = 20;
 
-/** A lower rank sorts first. */
-const NAME_RANK = { exact: 0, prefix: 1, wordPrefix: 2 };
-/** Added to the name's rank. "PA" is Pará in full, and only a prefix of Paraná. */
-const QUALIFIER_RANK = { exact: 0, prefix: 3 };
-
 const MAX_CITY_DISTANCE_KM = 300;
 const KM_PER_LATITUDE_DEGREE = 111;
 /** Radius in km over the square root of population: 35 km for 10 million, 3.5 km for 100,000. */
 const CITY_RADIUS_FACTOR = 0.011;
 
-type Match = { row: CityRow; rank: number };
+/** The qualifier "PA" is the whole abbreviation of Pará, and a part of "Paraná". */
+type QualifierMatch = 'whole' | 'partial' | 'none';
+
+/** Consecutive keystrokes' binary searches visit mostly the same rows. */
+const searchKeyCache = new WeakMap<CityRow, string>();
 
 /**
  * Returns the cities that match `query`: exact names, then name prefixes, then word prefixes, each
@@ -36,33 +37,62 @@ export function searchCityIndex(index: CityIndex, query: string): City[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
 
-  const matches = words.flatMap((_, wordIndex) => {
-    const nameMatches = findNameMatches(index, words.slice(0, wordIndex + 1).join(''));
-    const qualifier = words.slice(wordIndex + 1).join('');
-    return qualifier === '' ? nameMatches : applyQualifier(index, nameMatches, qualifier);
-  });
-  matches.sort((a, b) => a.rank - b.rank || getRowPopulation(b.row) - getRowPopulation(a.row));
+  // Ranks 0 to 2 are those of findNameMatches. Ranks 3 to 5 repeat them for a partial qualifier.
+  const rowsByRank: CityRow[][] = [[], [], [], [], [], []];
+  const addRows = (rank: number, rows: CityRow[]): void => {
+    rowsByRank[rank] = rows.concat(rowsByRank[rank] ?? []);
+  };
+  for (let nameWordCount = 1; nameWordCount <= words.length; nameWordCount += 1) {
+    const nameMatches = findNameMatches(index, words.slice(0, nameWordCount).join(''));
+    const qualifier = words.slice(nameWordCount).join('');
+    nameMatches.forEach((rows, rank) => {
+      const { whole, partial } = groupByQualifier(index, rows, qualifier);
+      addRows(rank, whole);
+      addRows(rank + nameMatches.length, partial);
+    });
+  }
 
-  const rows = [...new Set(matches.map(({ row }) => row))];
+  const rows = [...new Set(rowsByRank.flatMap(selectMostPopulous))];
   return rows.slice(0, MAX_RESULT_COUNT).map((row) => convertRowToCity(index, row));
 }
 
-function findNameMatches(index: CityIndex, prefix: string): Match[] {
-  const names = findByPrefix(index.rows, ([name]) => buildSearchKey(name), prefix);
+/** Returns three lists, best first: exact names, name prefixes and word prefixes. */
+function findNameMatches(index: CityIndex, prefix: string): CityRow[][] {
+  const names = findByPrefix(index.rows, getRowSearchKey, prefix);
   const aliases = findByPrefix(index.aliasKeys, ([key]) => key, prefix);
   const words = findByPrefix(index.wordKeys, ([key]) => key, prefix);
 
   const getRows = (entries: KeyEntry[]): CityRow[] =>
     entries.map(([, rowIndex]) => index.rows[rowIndex]).filter((row) => row !== undefined);
   return [
-    ...rankRows([...names.exact, ...getRows(aliases.exact)], NAME_RANK.exact),
-    ...rankRows([...names.longer, ...getRows(aliases.longer)], NAME_RANK.prefix),
-    ...rankRows(getRows([...words.exact, ...words.longer]), NAME_RANK.wordPrefix),
+    names.exact.concat(getRows(aliases.exact)),
+    names.longer.concat(getRows(aliases.longer)),
+    getRows(words.exact.concat(words.longer)),
   ];
 }
 
-function rankRows(rows: CityRow[], rank: number): Match[] {
-  return rows.map((row) => ({ row, rank }));
+function getRowSearchKey(row: CityRow): string {
+  const searchKey = searchKeyCache.get(row) ?? buildSearchKey(row[0]);
+  searchKeyCache.set(row, searchKey);
+  return searchKey;
+}
+
+/** Keeps a short sorted list, because one letter matches thousands of rows: too many to sort. */
+function selectMostPopulous(rows: CityRow[]): CityRow[] {
+  const selectedRows: CityRow[] = [];
+  let cutoffPopulation = -1;
+  for (const row of rows) {
+    const population = getRowPopulation(row);
+    if (population <= cutoffPopulation || selectedRows.includes(row)) continue;
+
+    const previousIndex = selectedRows.findLastIndex(
+      (other) => getRowPopulation(other) >= population,
+    );
+    selectedRows.splice(previousIndex + 1, 0, row);
+    const [removedRow] = selectedRows.splice(MAX_RESULT_COUNT);
+    if (removedRow) cutoffPopulation = getRowPopulation(removedRow);
+  }
+  return selectedRows;
 }
 
 /** Returns the items whose key equals `prefix`, and those whose key continues it. */
@@ -88,19 +118,37 @@ function findByPrefix<T>(
   };
 }
 
-/** Keeps the matches in the region or country that `qualifier` names. */
-function applyQualifier(index: CityIndex, matches: Match[], qualifier: string): Match[] {
-  return matches.flatMap(({ row, rank }) => {
-    const [, countryCode, regionKeys] = getRowRegion(index, row);
-    const countryKeys = index.countryKeys[countryCode] ?? [];
-    const combinedKeys = regionKeys
-      .filter((regionKey) => qualifier.startsWith(regionKey))
-      .flatMap((regionKey) => countryKeys.map((countryKey) => regionKey + countryKey));
-    const keys = regionKeys.concat(countryKeys, combinedKeys);
+function groupByQualifier(
+  index: CityIndex,
+  rows: CityRow[],
+  qualifier: string,
+): Record<QualifierMatch, CityRow[]> {
+  if (qualifier === '') return { whole: rows, partial: [], none: [] };
 
-    if (!keys.some((key) => key.startsWith(qualifier))) return [];
-    return { row, rank: rank + QUALIFIER_RANK[keys.includes(qualifier) ? 'exact' : 'prefix'] };
-  });
+  const groups: Record<QualifierMatch, CityRow[]> = { whole: [], partial: [], none: [] };
+  const matchByRegion = new Map<RegionRow, QualifierMatch>();
+  for (const row of rows) {
+    const region = getRowRegion(index, row);
+    const match = matchByRegion.get(region) ?? matchQualifier(index, region, qualifier);
+    matchByRegion.set(region, match);
+    groups[match].push(row);
+  }
+  return groups;
+}
+
+function matchQualifier(index: CityIndex, region: RegionRow, qualifier: string): QualifierMatch {
+  const [, countryCode, regionKeys] = region;
+  const countryKeys = index.countryKeys[countryCode] ?? [];
+  if (regionKeys.includes(qualifier) || countryKeys.includes(qualifier)) return 'whole';
+
+  const isCountryPrefix = (text: string): boolean =>
+    countryKeys.some((key) => key.startsWith(text));
+  const isRegionAndCountryPrefix = regionKeys.some(
+    (key) =>
+      key.startsWith(qualifier) ||
+      (qualifier.startsWith(key) && isCountryPrefix(qualifier.slice(key.length))),
+  );
+  return isRegionAndCountryPrefix || isCountryPrefix(qualifier) ? 'partial' : 'none';
 }
 
 /**
@@ -113,10 +161,10 @@ function applyQualifier(index: CityIndex, matches: Match[], qualifier: string): 
 export function findNearestCity(index: CityIndex, point: Coordinates): City | null {
   let best: { row: CityRow; score: number } | null = null;
   for (const row of index.rows) {
-    const [, , lat, lng] = row;
-    if (Math.abs(lat - point.lat) * KM_PER_LATITUDE_DEGREE > MAX_CITY_DISTANCE_KM) continue;
+    const center = getRowCenter(row);
+    if (Math.abs(center.lat - point.lat) * KM_PER_LATITUDE_DEGREE > MAX_CITY_DISTANCE_KM) continue;
 
-    const distanceKm = calculateDistanceKm(point, { lat, lng });
+    const distanceKm = calculateDistanceKm(point, center);
     const radiusKm = CITY_RADIUS_FACTOR * Math.sqrt(getRowPopulation(row));
     // From -1 at the centre to 0 at the edge, then kilometres beyond the edge.
     const score = distanceKm < radiusKm ? distanceKm / radiusKm - 1 : distanceKm - radiusKm;

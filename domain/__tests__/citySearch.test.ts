@@ -1,5 +1,8 @@
+import fc from 'fast-check';
+
 import { buildCityIndex } from '../cityIndex';
 import { findNearestCity, searchCityIndex } from '../citySearch';
+import { assertProperty } from './inputArbitraries';
 
 function buildTestIndex(cities) {
   const defaults = {
@@ -36,6 +39,18 @@ describe('searchCityIndex', () => {
     const index = buildTestIndex([{ name: 'Santana' }, { name: 'Santos', population: 400_000 }]);
 
     expect(searchCityIndex(index, 'sant').map(({ name }) => name)).toEqual(['Santos', 'Santana']);
+  });
+
+  it('keeps the 20 most populous of many equal matches', () => {
+    const sizesArbitrary = fc.uniqueArray(fc.integer({ min: 1, max: 999 }), { minLength: 21 });
+    assertProperty(sizesArbitrary, (sizes) => {
+      const cities = sizes.map((size, row) => ({ name: `Town ${row}`, population: size * 1000 }));
+      const expected = [...cities].sort((a, b) => b.population - a.population).slice(0, 20);
+
+      expect(searchCityIndex(buildTestIndex(cities), 'town')).toMatchObject(
+        expected.map(({ name }) => ({ name })),
+      );
+    });
   });
 
   it('ranks a whole region abbreviation above a region prefix', () => {
