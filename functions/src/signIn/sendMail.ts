@@ -1,3 +1,4 @@
+import type * as Nodemailer from 'nodemailer';
 import { SECOND_MS } from '@domain/time';
 import type { Dependencies } from '../core/context';
 
@@ -10,7 +11,8 @@ export async function sendMail(mail: Mail, { getConfig, getSmtpUrl }: Dependenci
   const url = getSmtpUrl();
   if (url === '') throw new Error('SMTP_URL is empty');
   // Loaded on demand: every callable shares one function, and so its cold start.
-  const { createTransport } = await import('nodemailer');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import().
+  const { createTransport } = require('nodemailer') as typeof Nodemailer;
   const transport = createTransport({
     url,
     connectionTimeout: SMTP_TIMEOUT_MS,
