@@ -1,3 +1,4 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { jobs } from '@functions/jobs/jobQueue';
 import { runJob } from '@functions/jobs/runJob';
 import { LOOPBACK_HOST } from '../emulatorConfig';
@@ -18,12 +19,14 @@ export async function drainJobQueue(): Promise<void> {
   const skippedPostIds = POSTS.filter((post) => !post.notifiesNearbyProfiles).map((post) =>
     getSeedId(post.slug),
   );
+  const batch = getFirestore().batch();
   for (const snapshot of (await jobs.orderBy('createdAt').get()).docs) {
     const { kind, targetId, createdAt } = snapshot.data();
     if (kind === 'notifyNearbyProfiles' && skippedPostIds.includes(targetId)) {
-      await snapshot.ref.delete();
+      batch.delete(snapshot.ref);
     } else {
       await runJob(snapshot.id, createDevContext(createdAt.toMillis()));
     }
   }
+  await batch.commit();
 }

@@ -1,8 +1,7 @@
 import type { EpochMs } from '@domain/time';
 import { CONVERSATIONS, DELETED_PROFILE_HANDLE } from './data/conversations';
 import type { SeedConversation } from './data/types';
-import { runConcurrently } from './runConcurrently';
-import { createSeedApi, getProfilePair, getSeedUser } from './seedApi';
+import { createSeedApi, getProfilePair } from './seedApi';
 import { getSeedId } from './seedId';
 
 async function seedConversation(conversation: SeedConversation, now: EpochMs): Promise<void> {
@@ -26,11 +25,8 @@ async function seedConversation(conversation: SeedConversation, now: EpochMs): P
 }
 
 export async function seedConversations(now: EpochMs): Promise<void> {
-  await runConcurrently(
-    CONVERSATIONS,
-    ({ handles }) => handles.map((handle) => getSeedUser(handle).uid),
-    (conversation) => seedConversation(conversation, now),
-  );
+  // In sequence: in the emulator, concurrent conversations contend even with no profile in common.
+  for (const conversation of CONVERSATIONS) await seedConversation(conversation, now);
   const api = createSeedApi(DELETED_PROFILE_HANDLE, now);
   await api.deleteProfile({ profileId: getSeedId(DELETED_PROFILE_HANDLE) });
 }

@@ -21,16 +21,20 @@ async function markOldNotificationsRead(now: EpochMs): Promise<void> {
   await batch.commit();
 }
 
+async function finalizeData(now: EpochMs): Promise<void> {
+  await drainJobQueue();
+  await Promise.all([expirePosts(createDevContext(now)), markOldNotificationsRead(now)]);
+}
+
 /** Fills empty emulators. Import dev/server/connectAdminToEmulators before this module. */
 export async function seedDemoData(): Promise<void> {
   const now = Date.now();
   // The Functions emulator starts a process for each concurrent trigger.
   await setBackgroundTriggersEnabled(false);
   await Promise.all([seedAuthUsers(), seedProfiles(now)]);
-  await seedPosts(now);
-  await Promise.all([seedComments(now), seedConnections(now), seedConversations(now)]);
+  await Promise.all([seedPosts(now), seedConnections(now)]);
+  await Promise.all([seedComments(now), seedConversations(now)]);
   await seedModeration(now);
-  await drainJobQueue();
-  await Promise.all([expirePosts(createDevContext(now)), markOldNotificationsRead(now)]);
-  await setBackgroundTriggersEnabled(true);
+  // Enabling reloads the functions, which takes seconds. No job is created from here on.
+  await Promise.all([setBackgroundTriggersEnabled(true), finalizeData(now)]);
 }

@@ -11,9 +11,6 @@ import { runConcurrently } from './runConcurrently';
 import { createSeedApi, getSeedUser } from './seedApi';
 import { getSeedId } from './seedId';
 
-/** Longer ago than every action and every `inactiveDays` in the data. */
-const PROFILE_AGE_MS = 90 * DAY_MS;
-
 function buildProfileFormValues(profile: SeedProfile): ProfileFormValues {
   const { login, avatar, point, videoCount = 0, inactiveDays, ...fields } = profile;
   const city = findCityAt(point);
@@ -36,13 +33,15 @@ function buildProfileFormValues(profile: SeedProfile): ProfileFormValues {
   };
 }
 
+/** Creation sets `lastActiveAt`, so creating it at that time saves a recordActivity call. */
 async function seedProfile(profile: SeedProfile, now: EpochMs): Promise<void> {
   const { handle, inactiveDays = 0 } = profile;
-  const profileId = getSeedId(handle);
-  const api = createSeedApi(handle, now - PROFILE_AGE_MS);
+  const api = createSeedApi(handle, now - inactiveDays * DAY_MS);
   await api.createAccount({ acceptedTermsVersion: TERMS_VERSION, language: 'en' });
-  await api.createProfile({ newProfileId: profileId, fields: buildProfileFormValues(profile) });
-  await createSeedApi(handle, now - inactiveDays * DAY_MS).recordActivity({ profileId });
+  await api.createProfile({
+    newProfileId: getSeedId(handle),
+    fields: buildProfileFormValues(profile),
+  });
 }
 
 export async function seedAuthUsers(): Promise<void> {
