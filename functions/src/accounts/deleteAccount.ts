@@ -1,3 +1,4 @@
+import type { Timestamp } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { ParsedInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
@@ -13,36 +14,38 @@ import { deleteAuthUser } from './eraseAccount';
 const MAX_SESSION_AGE_SECONDS = 5 * 60;
 
 /** The account and its profiles are gone when this returns. Jobs erase the remaining data. */
-export async function deleteAccount(
-  _input: ParsedInput<'deleteAccount'>,
-  context: AccountContext,
-): Promise<void> {
-  const { user, now } = context;
-  const sessionAgeSeconds = now.seconds - user.authTimeSeconds;
-  if (sessionAgeSeconds > MAX_SESSION_AGE_SECONDS) {
-    throw new AppError('RECENT_SIGN_IN_REQUIRED', `auth_time is ${sessionAgeSeconds} seconds old`);
-  }
-
+export async function deleteAccountById(accountId: string, now: Timestamp): Promise<void> {
   await runTransaction(async (transaction) => {
-    const account = await readDocument(transaction, collections.accounts.doc(user.uid));
+    const account = await readDocument(transaction, collections.accounts.doc(accountId));
     // A concurrent request deleted it first.
     if (!account) return;
     const profileDeletions = await Promise.all(
       account.profileIds.map((profileId) =>
-        prepareProfileDeletion(transaction, profileId, context),
+        prepareProfileDeletion(transaction, profileId, accountId, now),
       ),
     );
 
     for (const removeProfile of profileDeletions) removeProfile();
-    transaction.delete(collections.accounts.doc(account.id));
-    transaction.delete(collections.blockLists.doc(account.id));
+    transaction.delete(collections.accounts.doc(accountId));
+    transaction.delete(collections.blockLists.doc(accountId));
     transaction.delete(getSignInCodeReference(account.email));
-    transaction.create(collections.deletedAccounts.doc(account.id), { deletedAt: now });
-    enqueueJob(transaction, 'eraseAccount', account.id, now);
+    transaction.create(collections.deletedAccounts.doc(accountId), { deletedAt: now });
+    enqueueJob(transaction, 'eraseAccount', accountId, now);
   });
 
   // The job repeats this step, so its failure is not the caller's.
-  await deleteAuthUser(user.uid).catch((error: unknown) =>
-    logError(`Deleting Auth user ${user.uid} failed`, error),
+  await deleteAuthUser(accountId).catch((error: unknown) =>
+    logError(`Deleting Auth user ${accountId} failed`, error),
   );
+}
+
+export async function deleteAccount(
+  _input: ParsedInput<'deleteAccount'>,
+  { user, now }: AccountContext,
+): Promise<void> {
+  const sessionAgeSeconds = now.seconds - user.authTimeSeconds;
+  if (sessionAgeSeconds > MAX_SESSION_AGE_SECONDS) {
+    throw new AppError('RECENT_SIGN_IN_REQUIRED', `auth_time is ${sessionAgeSeconds} seconds old`);
+  }
+  await deleteAccountById(user.uid, now);
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/callables';
 import { collections, getPrivateDetailsReference } from '../core/collections';
 import type { AccountContext } from '../core/context';
@@ -13,7 +13,8 @@ import { loadProfile } from './loadProfile';
 export async function prepareProfileDeletion(
   transaction: Transaction,
   profileId: string,
-  { account, now }: AccountContext,
+  accountId: string,
+  now: Timestamp,
 ): Promise<PendingWrite> {
   const reference = collections.profiles.doc(profileId);
   const [profile, releaseAvatar] = await Promise.all([
@@ -26,7 +27,7 @@ export async function prepareProfileDeletion(
     transaction.delete(collections.notificationPrefs.doc(profileId));
     transaction.delete(subscriptions.doc(profileId));
     releaseAvatar();
-    releaseHandle(transaction, profile.handle, account.id, now);
+    releaseHandle(transaction, profile.handle, accountId, now);
     enqueueJob(transaction, 'eraseProfile', profileId, now);
   };
 }
@@ -40,7 +41,12 @@ export function deleteProfile(
     const account = await readDocument(transaction, accountReference);
     // A concurrent request deleted it first.
     if (!account?.profileIds.includes(profileId)) return;
-    const removeProfile = await prepareProfileDeletion(transaction, profileId, context);
+    const removeProfile = await prepareProfileDeletion(
+      transaction,
+      profileId,
+      account.id,
+      context.now,
+    );
 
     removeProfile();
     const profileIds = account.profileIds.filter((id) => id !== profileId);
