@@ -35,7 +35,8 @@ header a, footer a {
 .brand svg { width: 36px; }
 main { display: flex; flex: 1; flex-direction: column; gap: 20px; }
 footer { padding-top: 8px; border-top: 1px solid var(--outlineVariant); text-align: center; }
-footer nav { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 20px; }
+footer nav { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 12px; }
+footer a { justify-content: center; font-size: 0.8125rem; font-weight: 400; }
 footer p { margin-top: 4px; font-size: 0.8125rem; }
 
 article {
@@ -50,6 +51,7 @@ section p { margin-top: 12px; }
   display: flex; flex-direction: column; gap: 16px;
   width: 100%; max-width: 24rem; margin: auto; text-align: center;
 }
+.notice p { text-wrap: balance; }
 .notice svg {
   width: 112px; margin: 0 auto 8px; padding: 16px; border-radius: 32px;
   background: var(--primaryContainer);
