@@ -7,7 +7,7 @@ import { prepareQuotaUse, type Quota } from '../core/rateLimiter';
 import { runTransaction } from '../core/transaction';
 
 /** The limits by IP address allow for a mobile carrier's NAT, which many people share. */
-const SIGN_IN_RATE_LIMITS = {
+export const SIGN_IN_RATE_LIMITS = {
   requestByEmail: { maxCount: 5, windowMs: HOUR_MS },
   requestByIpAddress: { maxCount: 60, windowMs: HOUR_MS },
   requestInTotal: { maxCount: 2000, windowMs: HOUR_MS },
