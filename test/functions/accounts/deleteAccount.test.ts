@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { getAuth } from 'firebase-admin/auth';
 import { createDevContext, createInProcessApi } from '@dev/functions/inProcessApi';
 import { TERMS_VERSION } from '@domain/account';
@@ -100,4 +102,12 @@ describe("a deleted account's unexpired ID token", () => {
   it('cannot upload a photo', async () => {
     expect(await postPhoto(account)).toEqual({ status: 401, code: 'UNAUTHENTICATED' });
   });
+});
+
+it("deletes an account by its address through the operator's script", async () => {
+  const { uid, email } = await createTestAccount();
+
+  await promisify(execFile)('npm', ['run', 'delete-account', '--', email], { env: process.env });
+
+  expect((await collections.accounts.doc(uid).get()).exists).toBe(false);
 });
