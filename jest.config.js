@@ -32,7 +32,10 @@ function createAppProject(platform, testMatch) {
       pattern.replace('.pnpm|', `.pnpm|${ES_MODULE_PACKAGES}|`),
     ),
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/app/nativeModuleMocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/app/hermesGlobals.ts',
+      '<rootDir>/test/app/nativeModuleMocks.ts',
+    ],
     moduleNameMapper,
   };
 }

@@ -3,6 +3,9 @@ import { getEmulatorAddress } from '@dev/server/address';
 
 export const emulatorAddress = getEmulatorAddress();
 
+/** App tests replace the global with a fetch that can go offline. */
+export const nodeFetch = globalThis.fetch;
+
 const { host, ports } = emulatorAddress;
 export const AUTH_URL = `http://${host}:${ports.auth}`;
 export const FIRESTORE_URL = `http://${host}:${ports.firestore}/v1`;
@@ -11,7 +14,7 @@ export const FUNCTIONS_URL = getEmulatedFunctionsUrl(emulatorAddress);
 
 /** The emulators treat the token 'owner' as an administrator. */
 export async function postJson(url, body, token) {
-  const response = await fetch(url, {
+  const response = await nodeFetch(url, {
     method: 'POST',
     headers: {
       'Content-Type': 'application/json',
@@ -25,6 +28,6 @@ export async function postJson(url, body, token) {
 
 export async function fetchCaughtMail(email) {
   const query = new URLSearchParams({ to: email });
-  const response = await fetch(`${getDevServerUrl(emulatorAddress)}/mail?${query}`);
+  const response = await nodeFetch(`${getDevServerUrl(emulatorAddress)}/mail?${query}`);
   return response.json();
 }

@@ -1,1 +1,26 @@
-export const enShell = {};
+export const enShell = {
+  tabs: {
+    map: 'Map',
+    feed: 'Feed',
+    network: 'Network',
+    chats: 'Chats',
+    me: 'Me',
+  },
+  switchProfile: 'Switch profile',
+  offlineMessage: 'Showing what was last loaded.',
+  suspendedTitle: 'Account suspended',
+  suspendedMessage: 'You can read, but not post, comment, message or connect.',
+  getHelp: 'Get help',
+  startFailedTitle: "Couldn't load your account",
+  signOut: 'Sign out',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Earshot hit an unexpected problem. Your drafts are safe.',
+  unknownLinkTitle: "This link doesn't go anywhere",
+  unknownLinkMessage: 'It may be mistyped, or from a newer version of Earshot.',
+  goHome: 'Go to Earshot',
+  location: {
+    blockedTitle: 'Location is off for Earshot',
+    blockedMessage: 'Allow it in Settings to see who is around you.',
+    unavailable: "Couldn't find your location. Check that it's turned on.",
+  },
+};

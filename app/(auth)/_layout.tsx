@@ -1,0 +1,3 @@
+export { default } from '@/components/shell/AuthStackLayout';
+
+export const unstable_settings = { anchor: 'welcome' };

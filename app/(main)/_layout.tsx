@@ -1,0 +1,4 @@
+export { default } from '@/components/shell/MainStackLayout';
+
+// A screen that a link opens has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '@/components/ui/Banner';
+import { useSession } from '@/contexts/SessionContext';
+import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
+
+export default function StatusBanners(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const isSuspended = 'account' in session && session.account.status === 'suspended';
+  const helpAction = { label: t('shell.getHelp'), onPress: () => router.push('/support') };
+  return (
+    <>
+      {!isOnline && (
+        <Banner icon="offline" title={t('common.offline')} message={t('shell.offlineMessage')} />
+      )}
+      {isSuspended && (
+        <Banner
+          tone="warning"
+          title={t('shell.suspendedTitle')}
+          message={t('shell.suspendedMessage')}
+          action={helpAction}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  queryOptions,
+  useQuery,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { Post } from '@domain/post';
+import { useServices } from '@/contexts/ServicesContext';
+import { fetchPost } from '@/database/posts';
+import type { LoadState } from '@/hooks/queries/loadState';
+import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
+import type { Services } from '@/services/services';
+
+/** The prefix of every list of posts. Each is an infinite query whose pages have `items`. */
+export const POST_LISTS_KEY = ['postLists'] as const;
+
+function getPostQueryKey(postId: string): readonly unknown[] {
+  return ['post', postId];
+}
+
+export function getPostQueryOptions(
+  firestore: Services['firestore'],
+  postId: string,
+): UseQueryOptions<Post | null> {
+  return queryOptions({
+    queryKey: getPostQueryKey(postId),
+    queryFn: () => fetchPost(firestore, postId),
+  });
+}
+
+/** Stores the post, and replaces its copy in each loaded list, without a read. */
+export function cachePost(queryClient: QueryClient, post: Post): void {
+  queryClient.setQueryData(getPostQueryKey(post.id), post);
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: POST_LISTS_KEY })) {
+    const list = state.data as InfiniteData<{ items: Post[] }> | undefined;
+    if (!list?.pages.some(({ items }) => items.some(({ id }) => id === post.id))) continue;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items.map((item) => (item.id === post.id ? post : item)),
+    }));
+    // The rest of the list is no fresher than before.
+    const updatedAt = state.isInvalidated ? 1 : state.dataUpdatedAt;
+    queryClient.setQueryData(queryKey, { ...list, pages }, { updatedAt });
+  }
+}
+
+/** For a change that adds a post to lists or takes it out: publish, edit, renew, fill or delete. */
+export function invalidatePostLists(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: POST_LISTS_KEY });
+}
+
+/** `data` is null for a post that is deleted, hidden from this user, or by a blocked profile. */
+export function usePost(postId: string): LoadState<Post | null> {
+  const { firestore } = useServices();
+  const isProfileVisible = useIsProfileVisible();
+  const { data, isLoading, error, refetch } = useQuery(getPostQueryOptions(firestore, postId));
+  const isBlocked = !!data && !isProfileVisible(data.profileId);
+  return { data: isBlocked ? null : data, isLoading, error, retry: refetch };
+}

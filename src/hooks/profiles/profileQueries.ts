@@ -1,0 +1,44 @@
+import {
+  queryOptions,
+  useQuery,
+  type QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { Profile } from '@domain/profile';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAccountData } from '@/contexts/SessionContext';
+import { fetchProfile } from '@/database/profiles';
+import type { LoadState } from '@/hooks/queries/loadState';
+import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
+import type { Services } from '@/services/services';
+
+function getProfileQueryKey(profileId: string): readonly unknown[] {
+  return ['profile', profileId];
+}
+
+export function getProfileQueryOptions(
+  firestore: Services['firestore'],
+  profileId: string,
+): UseQueryOptions<Profile | null> {
+  return queryOptions({
+    queryKey: getProfileQueryKey(profileId),
+    queryFn: () => fetchProfile(firestore, profileId),
+  });
+}
+
+/** Call before opening a profile that another query has loaded, so that its screen needs no read. */
+export function cacheProfile(queryClient: QueryClient, profile: Profile): void {
+  queryClient.setQueryData(getProfileQueryKey(profile.id), profile);
+}
+
+/** `data` is null for a deleted, hidden or blocked profile. Look-ups are batched and cached. */
+export function useProfile(profileId: string): LoadState<Profile | null> {
+  const { firestore } = useServices();
+  const isVisible = useIsProfileVisible()(profileId);
+  const ownProfile = useAccountData().profiles.find(({ id }) => id === profileId);
+  const { data, isLoading, error, refetch } = useQuery({
+    ...getProfileQueryOptions(firestore, profileId),
+    enabled: isVisible && !ownProfile,
+  });
+  return { data: isVisible ? (ownProfile ?? data) : null, isLoading, error, retry: refetch };
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import ScrollScreen from '@/components/ui/ScrollScreen';
+
+export default function ChatListScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen isTabScreen title={t('shell.tabs.chats')}>
+      {null}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,16 @@
+function createDeviceState() {
+  return {
+    /** By MMKV instance id. It survives restartApp. */
+    mmkvStores: {},
+    isConnected: true,
+    netInfoListeners: new Set(),
+    location: { isGranted: false, canAskAgain: true, willGrant: true, position: null },
+  };
+}
+
+/** The state behind the mocked native modules. Each test starts with a new device. */
+export const device = createDeviceState();
+
+export function resetDevice() {
+  Object.assign(device, createDeviceState());
+}

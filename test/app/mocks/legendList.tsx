@@ -1,0 +1,28 @@
+import { Fragment, useImperativeHandle } from 'react';
+import { ScrollView } from 'react-native';
+
+/** Legend List renders no rows without layout events, which Jest lacks. This renders every row. */
+export function LegendList({
+  ref,
+  data,
+  keyExtractor,
+  renderItem,
+  ListHeaderComponent,
+  ListFooterComponent,
+  ...scrollProps
+}) {
+  useImperativeHandle(ref, () => ({
+    scrollToEnd: jest.fn(),
+    scrollToIndex: jest.fn(),
+    scrollToOffset: jest.fn(),
+  }));
+  return (
+    <ScrollView testID="list" {...scrollProps}>
+      {ListHeaderComponent}
+      {data.map((item, index) => (
+        <Fragment key={keyExtractor(item, index)}>{renderItem({ item, index })}</Fragment>
+      ))}
+      {ListFooterComponent}
+    </ScrollView>
+  );
+}

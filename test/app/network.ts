@@ -1,0 +1,36 @@
+import { act } from '@testing-library/react-native';
+import { nodeFetch } from '@test/support/emulator';
+import { device } from './device';
+import { dropOpenRequests, NodeXMLHttpRequest } from './NodeXMLHttpRequest';
+
+let pendingFault = null;
+
+async function fetchOverDeviceNetwork(url, options) {
+  const fault = `${url} ${options?.body}`.includes(pendingFault?.pattern) ? pendingFault : null;
+  if (fault) pendingFault = null;
+  if (!device.isConnected || fault?.stage === 'request') throw new TypeError('Request was lost');
+  const response = await nodeFetch(url, options);
+  if (fault?.stage === 'response') throw new TypeError('Response was lost');
+  return response;
+}
+
+/** Routes the app's requests, but not the test's own, through the device's connection. */
+export function installDeviceNetwork() {
+  pendingFault = null;
+  globalThis.XMLHttpRequest = NodeXMLHttpRequest;
+  globalThis.fetch = fetchOverDeviceNetwork;
+}
+
+export function setNetworkConnected(isConnected) {
+  device.isConnected = isConnected;
+  if (!isConnected) dropOpenRequests();
+  act(() => device.netInfoListeners.forEach((listener) => listener({ isConnected })));
+}
+
+/**
+ * Fails the next request whose URL or body contains `pattern`, such as a callable's name. `stage`
+ * is 'request' for a failure before the server gets it, or 'response' for one after it commits.
+ */
+export function dropNextRequest(pattern, stage) {
+  pendingFault = { pattern, stage };
+}
