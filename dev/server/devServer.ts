@@ -1,35 +1,33 @@
-import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import path from 'node:path';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import cors from 'cors';
+import express from 'express';
 import type { EmulatorAddress } from '../emulatorConfig';
 import { getBindHost } from './address';
+import { createMailCatcher, type CaughtMail } from './mailCatcher';
 
-export type CaughtMail = { to: string; subject: string; text: string; html: string };
-
-const SEED_DIRECTORY = path.join(__dirname, '../seed');
-const IMAGE_PATH_PATTERN = /^\/images(\/[\w-]+)+\.jpg$/;
-
-function createMailCatcher(onMail: (mail: CaughtMail) => void): SMTPServer {
-  return new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        for (const { address } of session.envelope.rcptTo) {
-          onMail({ to: address, subject, text, html: html || '' });
-        }
-        callback();
-      }, callback);
-    },
-  });
+/** The storage behind the preview's FileStore. DELETE removes every file under its path. */
+function createFileRouter(): express.Router {
+  const files = new Map<string, Buffer>();
+  return express
+    .Router()
+    .put(/.*/, express.raw({ type: () => true, limit: '20mb' }), (request, response) => {
+      files.set(request.path, request.body);
+      response.end();
+    })
+    .get(/.*/, (request, response) => {
+      const file = files.get(request.path);
+      if (file) response.type('jpeg').send(file);
+      else response.sendStatus(404);
+    })
+    .delete(/.*/, (request, response) => {
+      for (const filePath of files.keys()) {
+        if (filePath.startsWith(request.path)) files.delete(filePath);
+      }
+      response.end();
+    });
 }
 
-/**
- * Catches mail over SMTP, and serves `GET /mail?to=<address>` and the demo pictures over HTTP.
- * Both servers stop with the process.
- */
+/** Catches mail over SMTP, and serves it, the demo pictures and the preview's files over HTTP. */
 export function startDevServer(
   address: EmulatorAddress,
   onMail?: (mail: CaughtMail) => void,
@@ -40,19 +38,12 @@ export function startDevServer(
     onMail?.(mail);
   }).listen(address.ports.smtp, getBindHost(address));
 
-  createServer((request, response) => {
-    const { pathname, searchParams } = new URL(request.url ?? '/', 'http://localhost');
-    response.setHeader('Access-Control-Allow-Origin', '*');
-    if (pathname === '/mail') {
-      response.setHeader('Content-Type', 'application/json');
-      response.end(JSON.stringify(inbox.filter(({ to }) => to === searchParams.get('to'))));
-    } else if (IMAGE_PATH_PATTERN.test(pathname)) {
-      readFile(path.join(SEED_DIRECTORY, pathname)).then(
-        (bytes) => response.writeHead(200, { 'Content-Type': 'image/jpeg' }).end(bytes),
-        () => response.writeHead(404).end(),
-      );
-    } else {
-      response.writeHead(404).end();
-    }
-  }).listen(address.ports.devServer, getBindHost(address));
+  express()
+    .use(cors())
+    .get('/mail', (request, response) => {
+      response.json(inbox.filter(({ to }) => to === request.query.to));
+    })
+    .use('/images', express.static(path.join(__dirname, '../seed/images')))
+    .use('/files', createFileRouter())
+    .listen(address.ports.devServer, getBindHost(address));
 }

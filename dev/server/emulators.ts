@@ -6,7 +6,8 @@ import { build } from 'esbuild';
 import firebaseConfig from '../../firebase.json';
 import { DEV_PROJECT_ID, type EmulatorAddress } from '../emulatorConfig';
 import { getBindHost, getEmulatorAddress } from './address';
-import { startDevServer, type CaughtMail } from './devServer';
+import { startDevServer } from './devServer';
+import type { CaughtMail } from './mailCatcher';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { startProcess } from './processes';
 

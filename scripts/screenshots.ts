@@ -1,0 +1,54 @@
+// Runs the scenarios in dev/screenshots/scenarios. An argument selects them by a name pattern.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+import { startPreviewServer } from '@dev/screenshots/previewServer';
+import { runScenario } from '@dev/screenshots/runScenario';
+import type { Scenario } from '@dev/screenshots/scenario';
+import { startEmulatorsWithDemoData } from '@dev/server/demoEmulators';
+import { findCommand } from '@dev/server/prerequisites';
+import { runScript } from '@dev/server/processes';
+
+// Ports of its own let it run beside `npm run dev` and `npm test`.
+process.env.EARSHOT_PORT_OFFSET ??= '40';
+
+const SCENARIO_DIRECTORY = path.resolve('dev/screenshots/scenarios');
+const CHROMIUM_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--font-render-hinting=none',
+  // Screens request YouTube thumbnails, and this run must reach loopback only.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+];
+
+async function loadScenarios(namePattern: RegExp): Promise<Scenario[]> {
+  const modules: { default: Scenario[] }[] = await Promise.all(
+    readdirSync(SCENARIO_DIRECTORY).map((file) => import(path.join(SCENARIO_DIRECTORY, file))),
+  );
+  return modules.flatMap((module) => module.default).filter(({ name }) => namePattern.test(name));
+}
+
+runScript(async () => {
+  const executablePath = process.env.CHROMIUM_PATH ?? findCommand('chromium');
+  if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  const namePattern = new RegExp(process.argv[2] ?? '');
+  const scenarios = await loadScenarios(namePattern);
+  if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}.`);
+
+  const [previewUrl] = await Promise.all([startPreviewServer(), startEmulatorsWithDemoData()]);
+  const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
+  let failureCount = 0;
+  for (const scenario of scenarios) {
+    try {
+      await runScenario(browser, previewUrl, scenario);
+      console.log(`✓ ${scenario.name}`);
+    } catch (error) {
+      failureCount++;
+      console.error(`✗ ${scenario.name}\n${error}`);
+    }
+  }
+  await browser.close();
+  if (failureCount > 0) throw new Error(`${failureCount} of ${scenarios.length} scenarios failed.`);
+  console.log('The screenshots are in build/screenshots.');
+});
