@@ -1,6 +1,7 @@
 // Runs the scenarios in dev/screenshots/scenarios. An argument selects them by a name pattern.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
 import { startPreviewServer } from '@dev/screenshots/previewServer';
 import { runScenario } from '@dev/screenshots/runScenario';
@@ -9,8 +10,14 @@ import { startEmulatorsWithDemoData } from '@dev/server/demoEmulators';
 import { findCommand } from '@dev/server/prerequisites';
 import { runScript } from '@dev/server/processes';
 
+const { values, positionals } = parseArgs({
+  options: { 'reuse-emulators': { type: 'boolean' } },
+  allowPositionals: true,
+});
+const needsEmulators = !values['reuse-emulators'];
+
 // Ports of its own let it run beside `npm run dev` and `npm test`.
-process.env.EARSHOT_PORT_OFFSET ??= '40';
+if (needsEmulators) process.env.EARSHOT_PORT_OFFSET ??= '40';
 
 const SCENARIO_DIRECTORY = path.resolve('dev/screenshots/scenarios');
 const CHROMIUM_ARGUMENTS = [
@@ -32,11 +39,14 @@ async function loadScenarios(namePattern: RegExp): Promise<Scenario[]> {
 runScript(async () => {
   const executablePath = process.env.CHROMIUM_PATH ?? findCommand('chromium');
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
-  const namePattern = new RegExp(process.argv[2] ?? '');
+  const namePattern = new RegExp(positionals[0] ?? '');
   const scenarios = await loadScenarios(namePattern);
   if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}.`);
 
-  const [previewUrl] = await Promise.all([startPreviewServer(), startEmulatorsWithDemoData()]);
+  const [previewUrl] = await Promise.all([
+    startPreviewServer(),
+    needsEmulators && startEmulatorsWithDemoData(),
+  ]);
   const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
   let failureCount = 0;
   for (const scenario of scenarios) {

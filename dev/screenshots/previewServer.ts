@@ -9,8 +9,8 @@ const OUTPUT_DIRECTORY = path.resolve('build/preview');
 export async function startPreviewServer(): Promise<string> {
   await runProcess(
     'expo',
-    ['export', 'dev/preview', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY],
+    { cwd: 'dev/preview', stdio: ['ignore', 'ignore', 'inherit'] },
   );
   const { host, ports } = getEmulatorAddress();
   express()
