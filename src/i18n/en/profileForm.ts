@@ -1,1 +1,9 @@
-export const enProfileForm = {};
+export const enProfileForm = {
+  catalog: {
+    instrument: 'Instruments',
+    genre: 'Genres',
+    showFewer: 'Show fewer',
+    selected_one: '{{count}} selected',
+    selected_other: '{{count}} selected',
+  },
+};
