@@ -26,7 +26,7 @@ export type AnnouncedPost = Pick<
 /** `eligibleAt` never decreases, so a subscription cannot move behind the cursor and be missed. */
 export type SubscriptionCursor = Pick<NearbySubscription, 'eligibleAt' | 'profileId'>;
 
-/** Every read of the fan-out. The job passes a transaction, and the benchmark a counting source. */
+/** Every read of the fan-out. The job reads Firestore, and the benchmark counts reads in memory. */
 export interface NearbyRecipientSource {
   getPost(postId: string): Promise<AnnouncedPost | undefined>;
   getProfile(profileId: string): Promise<Pick<Profile, 'hidden'> | undefined>;
@@ -47,6 +47,13 @@ export type NearbyRecipientPage = {
   recipients: Stored<NearbySubscription>[];
   nextCursor: SubscriptionCursor | null;
 };
+
+export function getSubscriptionCursor({
+  eligibleAt,
+  profileId,
+}: Stored<NearbySubscription>): SubscriptionCursor {
+  return { eligibleAt: eligibleAt.toMillis(), profileId };
+}
 
 function countNotification(
   subscription: Stored<NearbySubscription>,
@@ -105,8 +112,6 @@ export async function findNearbyRecipients(
     .map((subscription) => countNotification(subscription, postId, now));
 
   const lastOfFullPage = candidates[SUBSCRIPTION_PAGE_SIZE - 1];
-  const nextCursor = lastOfFullPage
-    ? { eligibleAt: lastOfFullPage.eligibleAt.toMillis(), profileId: lastOfFullPage.profileId }
-    : null;
+  const nextCursor = lastOfFullPage ? getSubscriptionCursor(lastOfFullPage) : null;
   return { authorProfileId: post.profileId, recipients, nextCursor };
 }

@@ -1,10 +1,10 @@
-import { FieldPath, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { FieldPath, GrpcStatus, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { Post } from '@domain/post';
 import { DAY_MS } from '@domain/time';
 import { collections } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { convertFromStored } from '../core/stored';
-import { readDocument, readDocuments, runTransaction } from '../core/transaction';
+import { readDocument, runTransaction } from '../core/transaction';
 import type { JobPosition, JobProgress } from '../jobs/jobQueue';
 import {
   findNearbyRecipients,
@@ -17,7 +17,17 @@ import { subscriptions } from './subscriptions';
 
 const RETENTION_MS = 30 * DAY_MS;
 
-function createTransactionSource(transaction: Transaction): NearbyRecipientSource {
+/** By profile id: the version of each subscription that the query returned. */
+type UpdateTimes = Map<string, Timestamp>;
+
+/**
+ * The query runs outside the transaction, which would lock a whole city's index range. The commit
+ * checks `updateTimes` instead, which also avoids a second read of each subscription.
+ */
+function createFirestoreSource(
+  transaction: Transaction,
+  updateTimes: UpdateTimes,
+): NearbyRecipientSource {
   return {
     async getPost(postId) {
       const post = await readDocument(transaction, collections.posts.doc(postId));
@@ -26,19 +36,19 @@ function createTransactionSource(transaction: Transaction): NearbyRecipientSourc
     getProfile: (id) => readDocument(transaction, collections.profiles.doc(id)),
     getProfileAccess: (id) => readDocument(transaction, collections.profileAccess.doc(id)),
     getBlockList: (id) => readDocument(transaction, collections.blockLists.doc(id)),
-    findSubscriptions({ geohashPrefixes, now, cursor, limit }) {
+    async findSubscriptions({ geohashPrefixes, now, cursor, limit }) {
       const query = subscriptions
         .where('geohashPrefixes', 'array-contains-any', geohashPrefixes)
         .where('eligibleAt', '<=', Timestamp.fromMillis(now))
         .orderBy('eligibleAt')
         .orderBy(FieldPath.documentId())
         .limit(limit);
-      return readDocuments(
-        transaction,
-        cursor
-          ? query.startAfter(Timestamp.fromMillis(cursor.eligibleAt), cursor.profileId)
-          : query,
-      );
+      const pageQuery = cursor
+        ? query.startAfter(Timestamp.fromMillis(cursor.eligibleAt), cursor.profileId)
+        : query;
+      const { docs } = await pageQuery.get();
+      for (const { id, updateTime } of docs) updateTimes.set(id, updateTime);
+      return docs.map((snapshot) => snapshot.data());
     },
   };
 }
@@ -47,6 +57,7 @@ function writeNearbyNotifications(
   transaction: Transaction,
   postId: string,
   { authorProfileId, recipients }: NearbyRecipientPage,
+  updateTimes: UpdateTimes,
   now: Timestamp,
 ): Delivery[] {
   const event: NotificationEvent = {
@@ -58,13 +69,23 @@ function writeNearbyNotifications(
     purgeAt: Timestamp.fromMillis(now.toMillis() + RETENTION_MS),
   };
   for (const { profileId, notificationTimesByPostId, eligibleAt } of recipients) {
-    transaction.update(subscriptions.doc(profileId), { notificationTimesByPostId, eligibleAt });
+    transaction.update(
+      subscriptions.doc(profileId),
+      { notificationTimesByPostId, eligibleAt },
+      { lastUpdateTime: updateTimes.get(profileId) },
+    );
   }
   return recipients.map((recipient) => writeNotification(transaction, recipient, event, now));
 }
 
 function selectOneDeliveryPerAccount(deliveries: Delivery[]): Delivery[] {
   return [...new Map(deliveries.map((delivery) => [delivery.accountId, delivery])).values()];
+}
+
+/** A missing index has the same code, but fails the query and so leaves `updateTimes` empty. */
+function isVersionConflict(error: unknown, updateTimes: UpdateTimes): boolean {
+  const { code } = error as { code?: GrpcStatus };
+  return code === GrpcStatus.FAILED_PRECONDITION && updateTimes.size > 0;
 }
 
 /** Notifies one page of the profiles whose own radius contains the post. */
@@ -74,14 +95,22 @@ export async function notifyNearbyProfiles(
 ): Promise<JobProgress> {
   const { now } = context;
   const cursor = cursorJson === null ? null : (JSON.parse(cursorJson) as SubscriptionCursor);
-  const { deliveries, nextCursor } = await runTransaction(async (transaction) => {
-    const source = createTransactionSource(transaction);
-    const page = await findNearbyRecipients(source, postId, cursor, now.toMillis());
-    return {
-      deliveries: page ? writeNearbyNotifications(transaction, postId, page, now) : [],
-      nextCursor: page?.nextCursor,
-    };
-  });
-  await sendPushes(selectOneDeliveryPerAccount(deliveries), context);
-  return nextCursor ? { isDone: false, cursor: JSON.stringify(nextCursor) } : { isDone: true };
+  const updateTimes: UpdateTimes = new Map();
+  try {
+    const { deliveries, nextCursor } = await runTransaction(async (transaction) => {
+      const source = createFirestoreSource(transaction, updateTimes);
+      const page = await findNearbyRecipients(source, postId, cursor, now.toMillis());
+      if (!page) return { deliveries: [], nextCursor: null };
+      return {
+        deliveries: writeNearbyNotifications(transaction, postId, page, updateTimes, now),
+        nextCursor: page.nextCursor,
+      };
+    });
+    await sendPushes(selectOneDeliveryPerAccount(deliveries), context);
+    return nextCursor ? { isDone: false, cursor: JSON.stringify(nextCursor) } : { isDone: true };
+  } catch (error) {
+    if (!isVersionConflict(error, updateTimes)) throw error;
+    // Nothing was written, so the same page runs again.
+    return { isDone: false, cursor: cursorJson };
+  }
 }
