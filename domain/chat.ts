@@ -1,3 +1,4 @@
+import { getInvisibleProfileIds, type BlockList } from './block';
 import { MAX_MESSAGE_LENGTH } from './limits';
 import { truncateText } from './text';
 import type { EpochMs } from './time';
@@ -48,4 +49,20 @@ export function buildUnreadFields(
     .filter(([, unreadCount]) => unreadCount > 0)
     .map(([profileId]) => profileId);
   return { unreadCounts, unreadProfileIds };
+}
+
+export function getOtherProfileId({ profileIds }: Conversation, profileId: string): string {
+  return profileIds[0] === profileId ? profileIds[1] : profileIds[0];
+}
+
+/** A conversation with a blocked profile cannot be opened, so its messages do not count. */
+export function countUnreadMessages(
+  conversations: readonly Conversation[],
+  profileId: string,
+  blockList: BlockList,
+): number {
+  const invisibleIds = getInvisibleProfileIds(blockList, profileId);
+  return conversations
+    .filter((conversation) => !invisibleIds.has(getOtherProfileId(conversation, profileId)))
+    .reduce((total, { unreadCounts }) => total + (unreadCounts[profileId] ?? 0), 0);
 }

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import TabCapsule from '@/components/ui/TabCapsule';
 import type { TabItem } from '@/components/ui/TabCapsuleItem';
 import { useActiveProfile } from '@/contexts/SessionContext';
+import { useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
 
 type TabName = 'map' | 'feed' | 'network' | 'chats' | 'me';
 
 export default function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const activeProfile = useActiveProfile();
+  const unreadCount = useUnreadCounts()[activeProfile.id];
 
   function describeTab(name: TabName): Pick<TabItem, 'key' | 'label' | 'isSelected' | 'onPress'> {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -29,7 +31,7 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
     { ...describeTab('map'), icon: 'map', selectedIcon: 'mapFilled' },
     { ...describeTab('feed'), icon: 'feed', selectedIcon: 'feedFilled' },
     { ...describeTab('network'), icon: 'network', selectedIcon: 'networkFilled' },
-    { ...describeTab('chats'), icon: 'chat', selectedIcon: 'chatFilled' },
+    { ...describeTab('chats'), icon: 'chat', selectedIcon: 'chatFilled', badgeCount: unreadCount },
     { ...describeTab('me'), profile: activeProfile },
   ];
   return <TabCapsule items={items} />;
