@@ -13,10 +13,12 @@ import {
 } from '../emulatorConfig';
 import { createDevFirebaseApp, createEmulatorServices } from '../emulatorServices';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLoginName } from '../testLogins';
+import { openPreviewUrl } from './openPreviewUrl';
 import { previewDialogs } from './previewDialogs';
 import { createPreviewFileStore, fetchBytes } from './previewFileStore';
 import { createPreviewLocation } from './previewLocation';
 import { previewStorage } from './previewStorage';
+import PreviewVideoPlayer from './PreviewVideoPlayer';
 
 const { hostname, port, searchParams } = new URL(window.location.href);
 const address = { host: hostname, ports: getPorts(Number(port) - DEFAULT_PORTS.preview) };
@@ -28,6 +30,8 @@ const services: Services = {
   fileStore: createPreviewFileStore(getDevServerUrl(address)),
   location: createPreviewLocation(searchParams.get('location')),
   dialogs: previewDialogs,
+  openUrl: openPreviewUrl,
+  VideoPlayer: PreviewVideoPlayer,
   mediaStore: createFunctionsMediaStore({
     mediaUrl: `${getEmulatedFunctionsUrl(address)}/media`,
     auth: backend.auth,

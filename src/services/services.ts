@@ -1,9 +1,12 @@
 import type { Firestore } from 'firebase/firestore';
+import type { ComponentType } from 'react';
 import type { AlertButton } from 'react-native';
 import type { Api } from '@domain/callables';
 import type { Coordinates } from '@domain/geo/coordinates';
 import type { AuthService } from './authService';
 import type { LocalStore } from './localStore';
+import type { OpenUrl } from './openUrl';
+import type { VideoPlayerProps } from './videoPlayer';
 
 export type AppConfig = { webUrl: string; operatorName: string; supportEmail: string };
 
@@ -44,6 +47,8 @@ export type DeviceServices = {
   fileStore: FileStore;
   location: LocationService;
   dialogs: SystemDialogs;
+  openUrl: OpenUrl;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 };
 
 /** Everything that an entry point hands to the app. */

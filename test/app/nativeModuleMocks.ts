@@ -13,5 +13,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-webview', () => require('./mocks/webView'));
 
 beforeEach(resetDevice);

@@ -1,9 +1,11 @@
+import { openURL } from 'expo-linking';
 import { createLocalStore } from '../localStore';
 import type { DeviceServices } from '../services';
 import { deviceLocation } from './deviceLocation';
 import { createDocumentFileStore } from './documentFileStore';
 import { createMmkvStorage } from './mmkvStorage';
 import { systemDialogs } from './systemDialogs';
+import YouTubePlayer from './YouTubePlayer';
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -11,5 +13,7 @@ export function createDeviceServices(): DeviceServices {
     fileStore: createDocumentFileStore('drafts'),
     location: deviceLocation,
     dialogs: systemDialogs,
+    openUrl: openURL,
+    VideoPlayer: YouTubePlayer,
   };
 }
