@@ -9,7 +9,7 @@ import AppIcon from './AppIcon';
 import AppText from './AppText';
 import ProfileTypeBadge from './ProfileTypeBadge';
 
-const SIZES = {
+export const AVATAR_SIZES = {
   tiny: { diameter: 26, badgeSize: 14, fontSize: 11 },
   small: { diameter: 36, badgeSize: 18, fontSize: 12 },
   medium: { diameter: 44, badgeSize: 20, fontSize: 15 },
@@ -22,7 +22,7 @@ export type AvatarProfile = { name: string; type: ProfileType; avatarUrl?: strin
 type Props = {
   /** null shows a deleted profile. */
   profile: AvatarProfile | null;
-  size?: keyof typeof SIZES;
+  size?: keyof typeof AVATAR_SIZES;
   hasTypeBadge?: boolean;
 };
 
@@ -40,7 +40,7 @@ export default function Avatar({
   hasTypeBadge = size !== 'tiny',
 }: Props): ReactElement {
   const styles = useStyles();
-  const { diameter, badgeSize, fontSize } = SIZES[size];
+  const { diameter, badgeSize, fontSize } = AVATAR_SIZES[size];
   const dimensions = { width: diameter, height: diameter };
 
   if (!profile) {

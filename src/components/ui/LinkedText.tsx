@@ -11,12 +11,15 @@ type Props = Omit<ComponentProps<typeof AppText>, 'children'> & {
   text: string;
   /** A mention stays plain text unless this returns the id of its profile. */
   getMentionedProfileId?: (handle: string) => string | undefined;
+  /** A link takes the touch, so it must repeat the long press of the control around the text. */
+  onLinkLongPress?: () => void;
 };
 
 /** Text that a user wrote, with its web links and @mentions tappable. */
 export default function LinkedText({
   text,
   getMentionedProfileId,
+  onLinkLongPress,
   ...textProps
 }: Props): ReactElement {
   const styles = useStyles();
@@ -35,7 +38,13 @@ export default function LinkedText({
         if (!onPress) return segment.text;
         const style = segment.type === 'link' ? styles.link : styles.mention;
         return (
-          <Text key={index} role="link" onPress={onPress} style={style}>
+          <Text
+            key={index}
+            role="link"
+            onPress={onPress}
+            onLongPress={onLinkLongPress}
+            style={[style, textProps.color === 'onPrimary' && styles.onPrimary]}
+          >
             {segment.text}
           </Text>
         );
@@ -47,4 +56,5 @@ export default function LinkedText({
 const useStyles = createThemedStyles((colors) => ({
   link: { color: colors.primary, textDecorationLine: 'underline' },
   mention: { color: colors.primary, fontFamily: fontFamilies.semibold },
+  onPrimary: { color: colors.onPrimary },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/spacing';
 import ErrorView from './ErrorView';
-import type { ListState } from './listState';
+import { canLoadNextPage, type ListState } from './listState';
 import NextPageStatus from './NextPageStatus';
 import ScreenFrame from './ScreenFrame';
 import ThemedRefreshControl from './ThemedRefreshControl';
@@ -45,10 +45,8 @@ export default function ListScreen<T>({
     return emptyView;
   }
 
-  // After a failure only Retry loads the page, so that scrolling does not repeat the request.
   function handleEndReached(): void {
-    if (list.hasNextPage && !list.isLoadingNextPage && !list.isNextPageError)
-      list.onLoadNextPage?.();
+    if (canLoadNextPage(list)) list.onLoadNextPage?.();
   }
 
   return (

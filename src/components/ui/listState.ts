@@ -16,3 +16,8 @@ export type ListState<T> = {
   isNextPageError?: boolean;
   onLoadNextPage?: () => void;
 };
+
+/** After a failure only Retry loads the page, so that scrolling does not repeat the request. */
+export function canLoadNextPage(list: ListState<unknown>): boolean {
+  return !!list.hasNextPage && !list.isLoadingNextPage && !list.isNextPageError;
+}
