@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MINUTE_MS, type EpochMs } from '@domain/time';
+import { useNow } from '@/hooks/useNow';
 import { createDateFormatters, type DateFormatters } from '@/utils/dateFormat';
 import { formatCurrency } from '@/utils/priceFormat';
 
@@ -11,16 +10,6 @@ type Formatters = DateFormatters & {
   formatDistance: (distanceKm: number) => string;
 };
 
-function subscribeToMinutes(onChange: () => void): () => void {
-  const intervalId = setInterval(onChange, MINUTE_MS);
-  return () => clearInterval(intervalId);
-}
-
-/** A snapshot that is stable within a minute and never earlier than the current time. */
-function getEndOfMinute(): EpochMs {
-  return (Math.floor(Date.now() / MINUTE_MS) + 1) * MINUTE_MS - 1;
-}
-
 /**
  * The functions change identity with the language and with each minute, which invalidates the
  * results that React Compiler has memoised.
@@ -28,7 +17,7 @@ function getEndOfMinute(): EpochMs {
 export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
-  const now = useSyncExternalStore(subscribeToMinutes, getEndOfMinute);
+  const now = useNow();
   return {
     ...createDateFormatters({ language, t, now }),
     formatPrice: (priceCents, currency) =>

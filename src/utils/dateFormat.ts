@@ -2,9 +2,12 @@ import type { TFunction } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs } from '@domain/time';
 
 const DAYS_PER_WEEK = 7;
+const EVENING_START_HOUR = 18;
 
 const PATTERNS = {
   time: { hour: 'numeric', minute: '2-digit' },
+  hourOfDay: { hour: '2-digit', hourCycle: 'h23' },
+  dayOfMonth: { day: 'numeric' },
   weekday: { weekday: 'short' },
   monthDay: { month: 'short', day: 'numeric' },
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
@@ -29,6 +32,8 @@ export type DateFormatters = {
   formatEventDay: (time: EpochMs, timeZone?: string) => string;
   /** "Fri, Jan 15 · 9:00 PM". */
   formatEventDate: (time: EpochMs, timeZone?: string) => string;
+  /** "Today", "Tonight", "Tomorrow", "Fri 15" within a week, then "Jan 29". */
+  formatAgendaDay: (time: EpochMs, timeZone?: string) => string;
 };
 
 // Constructing an Intl formatter is slow on Hermes, and lists format a date for each row.
@@ -88,6 +93,24 @@ export function createDateFormatters({ language, t, now }: FormatContext): DateF
     return `${formatEventDay(time, timeZone)} · ${formatClockTime(time, timeZone)}`;
   }
 
+  function formatAgendaDay(time: EpochMs, timeZone?: string): string {
+    function formatPart(patternName: PatternName, instant = time): string {
+      return getDateTimeFormat(language, patternName, timeZone).format(instant);
+    }
+
+    const date = formatPart('fullDate');
+    if (date === formatPart('fullDate', now)) {
+      const isEvening = parseInt(formatPart('hourOfDay'), 10) >= EVENING_START_HOUR;
+      return t(isEvening ? 'common.time.tonight' : 'common.time.today');
+    }
+    if (date === formatPart('fullDate', now + DAY_MS)) return t('common.time.tomorrow');
+    if (time - now >= DAYS_PER_WEEK * DAY_MS) return formatDay(time, 'monthDay', timeZone);
+
+    // Portuguese abbreviates a weekday in lower case with a full stop, as in "sex.".
+    const weekday = formatPart('weekday').replace('.', '');
+    return `${weekday.charAt(0).toUpperCase()}${weekday.slice(1)} ${formatPart('dayOfMonth')}`;
+  }
+
   function formatRelativeAge(time: EpochMs): string {
     const ageMs = now - time;
     const minutes = Math.floor(ageMs / MINUTE_MS);
@@ -123,5 +146,6 @@ export function createDateFormatters({ language, t, now }: FormatContext): DateF
     formatClockTime,
     formatEventDay,
     formatEventDate,
+    formatAgendaDay,
   };
 }

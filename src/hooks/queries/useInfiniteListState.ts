@@ -10,6 +10,7 @@ import { useErrorMessage } from '@/i18n/errorMessages';
 export function useInfiniteListState<T>(
   query: UseInfiniteQueryResult<unknown>,
   items: readonly T[],
+  refetch: () => Promise<unknown> = query.refetch,
 ): ListState<T> {
   const { firestore } = useServices();
   const isOnline = useIsOnline();
@@ -19,7 +20,7 @@ export function useInfiniteListState<T>(
 
   async function reloadList(): Promise<void> {
     if (!isOnline) await reconnectToServer(firestore);
-    await query.refetch();
+    await refetch();
   }
 
   return {

@@ -46,6 +46,8 @@ export const enCommon = {
     daysAgo_one: '{{count}} day ago',
     daysAgo_other: '{{count}} days ago',
     today: 'Today',
+    tonight: 'Tonight',
+    tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
   },
 };

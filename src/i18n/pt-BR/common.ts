@@ -48,6 +48,8 @@ export const ptBrCommon: typeof enCommon = {
     daysAgo_one: 'há {{count}} dia',
     daysAgo_other: 'há {{count}} dias',
     today: 'Hoje',
+    tonight: 'Hoje à noite',
+    tomorrow: 'Amanhã',
     yesterday: 'Ontem',
   },
 };

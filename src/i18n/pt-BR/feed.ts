@@ -1,3 +1,46 @@
 import type { enFeed } from '../en/feed';
 
-export const ptBrFeed: typeof enFeed = {};
+export const ptBrFeed: typeof enFeed = {
+  newPost: 'Novo anúncio',
+  areaSummary: '{{city}} · até {{radiusKm}} km',
+  radiusSummary: 'Até {{radiusKm}} km',
+  networkSummary: 'Das suas conexões, a qualquer distância',
+  segment: { nearby: 'Por perto', network: 'Rede' },
+  filter: {
+    all: 'Tudo',
+    for_me: 'Para mim',
+    gig_event: 'Shows',
+    seeking_musician: 'Procuro músico',
+    seeking_band: 'Procuro banda',
+    service_offer: 'Serviços',
+    promotion: 'Promoções',
+  },
+  interestCount_one: '{{count}} interessado',
+  interestCount_other: '{{count}} interessados',
+  commentCount_one: '{{count}} comentário',
+  commentCount_other: '{{count}} comentários',
+  inactiveReason: {
+    expired: 'Expirado',
+    filled: 'Vaga preenchida',
+    hidden: 'Oculto',
+    past: 'Encerrado',
+  },
+  loadOlderPosts: 'Carregar anúncios mais antigos',
+  loadLaterGigs: 'Carregar os próximos shows',
+  nothingFoundYet: 'Nada encontrado até aqui, mas ainda há mais para ver.',
+  refreshFailed: 'Não foi possível atualizar. Estes anúncios podem estar desatualizados.',
+  empty: {
+    title: 'Nenhum anúncio ainda — crie o primeiro',
+    message: 'Procure um músico, ofereça um serviço ou divulgue um show para quem está por perto.',
+    createPost: 'Criar anúncio',
+    networkMessage: 'Os anúncios das suas conexões aparecem aqui, onde quer que elas estejam.',
+    categoryTitle: 'Nada nesta categoria ainda',
+    gigsTitle: 'Nenhum show marcado',
+    gigsMessage: 'Vai tocar ou receber um show? Coloque na agenda.',
+    announceGig: 'Divulgar um show',
+    matchesTitle: 'Nenhum anúncio combina com você ainda',
+    matchesMessage: 'Anúncios que pedem seus instrumentos e gêneros aparecem aqui.',
+    editProfile: 'Editar perfil',
+    widenRadius: 'Buscar em até {{radiusKm}} km',
+  },
+};

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isEventPast } from '@domain/feed/postFeed';
+import { getPostState, type Post } from '@domain/post';
+import type { EpochMs } from '@domain/time';
+import TimelineEntry from '@/components/ui/TimelineEntry';
+import { useOpenPost } from '@/hooks/posts/useOpenPost';
+import { joinLabels, usePostLabels } from '@/hooks/posts/usePostLabels';
+import { useNow } from '@/hooks/useNow';
+import type { ColorName } from '@/theme/colors';
+
+const INACTIVE_REASON_COLORS = {
+  expired: 'warning',
+  filled: 'success',
+  hidden: 'error',
+  past: 'onSurfaceVariant',
+} satisfies Record<string, ColorName>;
+
+function getInactiveReason(post: Post, now: EpochMs): keyof typeof INACTIVE_REASON_COLORS | null {
+  const state = getPostState(post, now);
+  if (state === 'expired' || state === 'filled' || state === 'hidden') return state;
+  return isEventPast(post, now) ? 'past' : null;
+}
+
+type Props = { post: Post; /** For a list with several authors. */ hasAuthor?: boolean };
+
+/** A row that opens `post`, and says so when it has expired, been filled or hidden, or passed. */
+export default function PostTimelineEntry({ post, hasAuthor = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const openPost = useOpenPost();
+  const labels = usePostLabels(post);
+  const inactiveReason = getInactiveReason(post, useNow());
+  const label = inactiveReason
+    ? joinLabels(t(`feed.inactiveReason.${inactiveReason}`), labels.category)
+    : joinLabels(labels.category, labels.eventDate ? null : labels.age);
+  const subtitle = hasAuthor
+    ? joinLabels(post.author.name, labels.eventDate, labels.price)
+    : joinLabels(labels.eventDate, labels.price, labels.interests, labels.comments);
+
+  return (
+    <TimelineEntry
+      label={label}
+      labelColor={inactiveReason ? INACTIVE_REASON_COLORS[inactiveReason] : 'primary'}
+      title={post.title}
+      subtitle={subtitle}
+      imageUrl={post.thumbnailUrl}
+      onPress={() => openPost(post)}
+    />
+  );
+}
