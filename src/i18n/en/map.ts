@@ -1,1 +1,61 @@
-export const enMap = {};
+export const enMap = {
+  you: 'You',
+  yourArea: 'Your area',
+  searching: 'Searching…',
+  nearbyCount: '{{total}} nearby',
+  showList: 'Show as list',
+  locate: 'Center on my location',
+  cluster: {
+    label: '{{total}} profiles',
+    title: '{{total}} at this spot',
+  },
+  card: {
+    listen: 'Listen',
+    message: 'Message',
+    viewProfile: 'View profile',
+  },
+  empty: {
+    title: 'Nobody here yet — widen the radius',
+    widestTitle: 'Nobody here yet',
+    widenRadius: 'Widen to {{radiusKm}} km',
+    clearFilters: 'Clear filters',
+    tryAnotherCity: 'Try another city',
+  },
+  truncated: {
+    mapHint: 'Zoom in to see more',
+    listHint: 'These are the nearest. Use the filters or zoom in on the map to find others.',
+  },
+  loadFailed: "Couldn't load who's nearby",
+  area: {
+    locationOff: 'Location is off',
+    showingCity: 'Showing {{city}}',
+    enableLocation: 'Turn on',
+    exploringCity: 'Exploring {{city}}',
+    leaveCity: 'Back to my area',
+  },
+  filters: {
+    title: 'Filters',
+    types: 'Type',
+    levels: 'Level',
+    commitments: 'Commitment',
+    substitute: 'Available as a substitute',
+    recentlyActive: 'Active this month',
+  },
+  search: {
+    profiles: 'Profiles',
+    cities: 'Cities',
+    profilesLabel: 'Name or @handle',
+    citiesLabel: 'City name',
+    area: '{{city}} · within {{radiusKm}} km',
+    everywhere: 'Results from everywhere',
+    noMatchTitle: 'No profile with that name',
+    noMatchMessage: 'Check the spelling, or try their @handle.',
+    searchCities: 'Search cities instead',
+  },
+  cities: {
+    introTitle: 'Moving or touring?',
+    introMessage: 'Type a city to see its musicians, bands and venues before you get there.',
+    noMatchTitle: 'No city with that name',
+    noMatchMessage: 'Check the spelling, or try the nearest larger town.',
+  },
+};

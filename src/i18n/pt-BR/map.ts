@@ -1,3 +1,63 @@
 import type { enMap } from '../en/map';
 
-export const ptBrMap: typeof enMap = {};
+export const ptBrMap: typeof enMap = {
+  you: 'Você',
+  yourArea: 'Sua região',
+  searching: 'Buscando…',
+  nearbyCount: '{{total}} por perto',
+  showList: 'Ver em lista',
+  locate: 'Centralizar na minha localização',
+  cluster: {
+    label: '{{total}} perfis',
+    title: '{{total}} neste local',
+  },
+  card: {
+    listen: 'Ouvir',
+    message: 'Mensagem',
+    viewProfile: 'Ver perfil',
+  },
+  empty: {
+    title: 'Ninguém por aqui ainda — aumente o raio',
+    widestTitle: 'Ninguém por aqui ainda',
+    widenRadius: 'Aumentar para {{radiusKm}} km',
+    clearFilters: 'Limpar filtros',
+    tryAnotherCity: 'Ver outra cidade',
+  },
+  truncated: {
+    mapHint: 'Aproxime o mapa para ver mais',
+    listHint: 'Estes são os mais próximos. Use os filtros ou aproxime o mapa para achar outros.',
+  },
+  loadFailed: 'Não foi possível carregar quem está por perto',
+  area: {
+    locationOff: 'Localização desativada',
+    showingCity: 'Mostrando {{city}}',
+    enableLocation: 'Ativar',
+    exploringCity: 'Explorando {{city}}',
+    leaveCity: 'Minha região',
+  },
+  filters: {
+    title: 'Filtros',
+    types: 'Tipo',
+    levels: 'Nível',
+    commitments: 'Compromisso',
+    substitute: 'Disponível como substituto',
+    recentlyActive: 'Ativo este mês',
+  },
+  search: {
+    profiles: 'Perfis',
+    cities: 'Cidades',
+    profilesLabel: 'Nome ou @usuário',
+    citiesLabel: 'Nome da cidade',
+    area: '{{city}} · até {{radiusKm}} km',
+    everywhere: 'Resultados de todos os lugares',
+    noMatchTitle: 'Nenhum perfil com esse nome',
+    noMatchMessage: 'Confira a grafia ou tente pelo @usuário.',
+    searchCities: 'Buscar em cidades',
+  },
+  cities: {
+    introTitle: 'De mudança ou em turnê?',
+    introMessage: 'Digite uma cidade para conhecer seus músicos, bandas e casas de show antes de chegar.',
+    noMatchTitle: 'Nenhuma cidade com esse nome',
+    noMatchMessage: 'Confira a grafia ou tente a cidade maior mais próxima.',
+  },
+};

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { City } from '@domain/city';
+import Banner from '@/components/ui/Banner';
+import ListRow from '@/components/ui/ListRow';
+import ListSection from '@/components/ui/ListSection';
+import { searchCities } from '@/utils/cities';
+
+type Props = { query: string; onSelect: (city: City) => void };
+
+/** At most 20 rows, for a parent that scrolls. Renders nothing for an empty `query`. */
+export default function CitySearchResults({ query, onSelect }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const searchText = query.trim();
+  if (searchText === '') return null;
+
+  const cities = searchCities(searchText);
+  if (cities.length === 0) {
+    return <Banner icon="city" title={t('map.cities.noMatchTitle')} message={t('map.cities.noMatchMessage')} />;
+  }
+  return (
+    <ListSection>
+      {cities.map((city) => (
+        <ListRow
+          key={`${city.name}:${city.lat}:${city.lng}`}
+          icon="pin"
+          title={city.name}
+          subtitle={[city.region, city.countryCode].filter(Boolean).join(', ')}
+          onPress={() => onSelect(city)}
+        />
+      ))}
+    </ListSection>
+  );
+}
