@@ -13,6 +13,7 @@ import {
 } from '../emulatorConfig';
 import { createDevFirebaseApp, createEmulatorServices } from '../emulatorServices';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLoginName } from '../testLogins';
+import PreviewMapView from './map/PreviewMapView';
 import { openPreviewUrl } from './openPreviewUrl';
 import { previewDialogs } from './previewDialogs';
 import { createPreviewFileStore, fetchBytes } from './previewFileStore';
@@ -30,6 +31,7 @@ const services: Services = {
   fileStore: createPreviewFileStore(getDevServerUrl(address)),
   location: createPreviewLocation(searchParams.get('location')),
   dialogs: previewDialogs,
+  MapView: PreviewMapView,
   openUrl: openPreviewUrl,
   VideoPlayer: PreviewVideoPlayer,
   mediaStore: createFunctionsMediaStore({

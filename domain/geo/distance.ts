@@ -16,7 +16,7 @@ function toDegrees(radians: number): number {
 }
 
 /** Maps an angle in [-540, 540) to [-180, 180). */
-function wrapLongitude(lng: number): number {
+export function wrapLongitude(lng: number): number {
   return ((lng + 540) % 360) - 180;
 }
 

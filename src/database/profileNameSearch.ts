@@ -10,7 +10,7 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import { handleSchema } from '@domain/handle';
+import { HANDLE_CHARACTERS_PATTERN, normalizeHandle } from '@domain/handle';
 import { getNameQueryToken, matchesNameQuery } from '@domain/nameSearch';
 import type { Profile } from '@domain/profile';
 import { fetchDocuments } from './firestoreReads';
@@ -21,8 +21,8 @@ const MIN_RESULT_COUNT = 5;
 const MAX_PAGE_COUNT = 5;
 
 async function fetchByExactHandle(profiles: Query, searchText: string): Promise<Profile[]> {
-  const { data: handle } = handleSchema.safeParse(searchText);
-  if (handle === undefined) return [];
+  const handle = normalizeHandle(searchText);
+  if (!HANDLE_CHARACTERS_PATTERN.test(handle)) return [];
   return fetchDocuments<Profile>(query(profiles, where('handle', '==', handle), limit(1)));
 }
 

@@ -5,6 +5,7 @@ import type { Api } from '@domain/callables';
 import type { Coordinates } from '@domain/geo/coordinates';
 import type { AuthService } from './authService';
 import type { LocalStore } from './localStore';
+import type { MapViewProps } from './mapView';
 import type { OpenUrl } from './openUrl';
 import type { VideoPlayerProps } from './videoPlayer';
 
@@ -47,6 +48,7 @@ export type DeviceServices = {
   fileStore: FileStore;
   location: LocationService;
   dialogs: SystemDialogs;
+  MapView: ComponentType<MapViewProps>;
   openUrl: OpenUrl;
   VideoPlayer: ComponentType<VideoPlayerProps>;
 };

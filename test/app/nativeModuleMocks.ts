@@ -1,5 +1,6 @@
 // Tests run the real adapters of src/services/native over these mocks of the libraries beneath.
 import 'react-native-gesture-handler/jestSetup';
+import { PROFILE_TYPES } from '@domain/catalog';
 import { resetDevice } from './device';
 
 jest.mock('@legendapp/list/react-native', () => require('./mocks/legendList'));
@@ -8,11 +9,18 @@ jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-maps', () => require('./mocks/maps'));
 jest.mock('react-native-mmkv-storage', () => require('./mocks/mmkv'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => require('./mocks/webView'));
+
+// The preset turns every image into the number 1. Tests read a marker's colour from its file.
+for (const type of PROFILE_TYPES) {
+  const path = require.resolve(`../../assets/markers/${type}.png`);
+  jest.doMock(path, () => ({ path }));
+}
 
 beforeEach(resetDevice);

@@ -110,7 +110,11 @@ function MapCanvas({
     >
       <svg aria-hidden width={size.width} height={size.height}>
         <g transform={`translate(${origin.x} ${origin.y})`}>
-          <PreviewBasemap camera={camera} extent={Math.max(size.width, size.height)} colors={colors} />
+          <PreviewBasemap
+            camera={camera}
+            extent={Math.max(size.width, size.height)}
+            colors={colors}
+          />
           {radiusCircle && (
             <polygon
               points={buildCirclePoints(camera, radiusCircle)}

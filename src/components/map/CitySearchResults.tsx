@@ -16,7 +16,13 @@ export default function CitySearchResults({ query, onSelect }: Props): ReactElem
 
   const cities = searchCities(searchText);
   if (cities.length === 0) {
-    return <Banner icon="city" title={t('map.cities.noMatchTitle')} message={t('map.cities.noMatchMessage')} />;
+    return (
+      <Banner
+        icon="city"
+        title={t('map.cities.noMatchTitle')}
+        message={t('map.cities.noMatchMessage')}
+      />
+    );
   }
   return (
     <ListSection>

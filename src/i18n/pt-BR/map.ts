@@ -56,7 +56,8 @@ export const ptBrMap: typeof enMap = {
   },
   cities: {
     introTitle: 'De mudança ou em turnê?',
-    introMessage: 'Digite uma cidade para conhecer seus músicos, bandas e casas de show antes de chegar.',
+    introMessage:
+      'Digite uma cidade para conhecer seus músicos, bandas e casas de show antes de chegar.',
     noMatchTitle: 'Nenhuma cidade com esse nome',
     noMatchMessage: 'Confira a grafia ou tente a cidade maior mais próxima.',
   },

@@ -4,6 +4,7 @@ import type { DeviceServices } from '../services';
 import { deviceLocation } from './deviceLocation';
 import { createDocumentFileStore } from './documentFileStore';
 import { createMmkvStorage } from './mmkvStorage';
+import NativeMapView from './NativeMapView';
 import { systemDialogs } from './systemDialogs';
 import YouTubePlayer from './YouTubePlayer';
 
@@ -13,6 +14,7 @@ export function createDeviceServices(): DeviceServices {
     fileStore: createDocumentFileStore('drafts'),
     location: deviceLocation,
     dialogs: systemDialogs,
+    MapView: NativeMapView,
     openUrl: openURL,
     VideoPlayer: YouTubePlayer,
   };
