@@ -50,7 +50,12 @@ function checkAndroidProject(): void {
 
 function checkIosProject(): void {
   const infoPlist = readProjectFile('ios/Earshot/Info.plist');
-  const purposeKeyPattern = /(NS\w+UsageDescription)/g;
+  // The dev client adds a local network purpose, and a build phase that removes it from releases.
+  assert.match(
+    readProjectFile('ios/Earshot.xcodeproj/project.pbxproj'),
+    /Strip Local Network Keys/,
+  );
+  const purposeKeyPattern = /(NS(?!LocalNetwork)\w+UsageDescription)/g;
   const expectedPurposeKeys = [
     'NSLocationWhenInUseUsageDescription',
     'NSMotionUsageDescription',
