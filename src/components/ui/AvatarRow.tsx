@@ -11,6 +11,7 @@ type Props = AccessibilityProps & {
   /** null shows "Deleted profile". */
   profile: AvatarProfile | null;
   subtitle?: string;
+  subtitleLineCount?: number;
   onPress?: () => void;
   /** An indicator inside the pressable area: a chevron, a check mark or a count. */
   trailing?: ReactNode;
@@ -21,6 +22,7 @@ type Props = AccessibilityProps & {
 export default function AvatarRow({
   profile,
   subtitle,
+  subtitleLineCount = 2,
   onPress,
   trailing,
   actions,
@@ -41,7 +43,7 @@ export default function AvatarRow({
           {name}
         </AppText>
         {!!subtitle && (
-          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -52,6 +52,12 @@ export function invalidatePostLists(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: POST_LISTS_KEY });
 }
 
+/** For a post that is deleted, or hidden from this user. */
+export function cachePostRemoval(queryClient: QueryClient, postId: string): void {
+  if (queryClient.getQueryData(getPostQueryKey(postId))) invalidatePostLists(queryClient);
+  queryClient.setQueryData(getPostQueryKey(postId), null);
+}
+
 /** `data` is null for a post that is deleted, hidden from this user, or by a blocked profile. */
 export function usePost(postId: string): LoadState<Post | null> {
   const { firestore } = useServices();
