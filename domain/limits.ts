@@ -22,9 +22,13 @@ export const DISCOUNT_PCT = { min: 1, max: 90 } as const;
 export const POST_DURATIONS_DAYS = [7, 15, 30] as const;
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-export const PHOTO_JPEG_QUALITY = 0.8;
-/** Upper bound of an image's longer side, in pixels. */
-export const MAX_IMAGE_SIZE_PX = { photo: 1600, thumbnail: 640, avatar: 480 } as const;
+/** `maxSizePx` bounds an image's longer side. */
+export const IMAGE_VARIANTS = {
+  photo: { maxSizePx: 1600, jpegQuality: 0.8 },
+  // About 70 kB for a detailed photograph, so the 20 of a feed page stay under 1.5 MB.
+  thumbnail: { maxSizePx: 800, jpegQuality: 0.6 },
+  avatar: { maxSizePx: 480, jpegQuality: 0.8 },
+} as const;
 
 export const RADIUS_KM = { min: 5, max: 100, default: 25 } as const;
 export const MAX_MAP_MARKERS = 300;

@@ -4,6 +4,7 @@ import { browserSessionPersistence } from 'firebase/auth';
 import App from '@/App';
 import { createFunctionsMediaStore } from '@/services/functionsMediaStore';
 import { createLocalStore } from '@/services/localStore';
+import { createPhotoService } from '@/services/photoService';
 import type { Services } from '@/services/services';
 import {
   DEFAULT_PORTS,
@@ -15,6 +16,8 @@ import { createDevFirebaseApp, createEmulatorServices } from '../emulatorService
 import { TEST_LOGINS, TEST_PASSWORD, type TestLoginName } from '../testLogins';
 import PreviewMapView from './map/PreviewMapView';
 import { openPreviewUrl } from './openPreviewUrl';
+import { blobFiles } from './blobFiles';
+import PreviewDateTimePicker from './PreviewDateTimePicker';
 import { previewDialogs } from './previewDialogs';
 import { createPreviewFileStore, fetchBytes } from './previewFileStore';
 import { createPreviewLocation } from './previewLocation';
@@ -31,6 +34,8 @@ const services: Services = {
   fileStore: createPreviewFileStore(getDevServerUrl(address)),
   location: createPreviewLocation(searchParams.get('location')),
   dialogs: previewDialogs,
+  photos: createPhotoService(blobFiles),
+  DateTimePicker: PreviewDateTimePicker,
   MapView: PreviewMapView,
   openUrl: openPreviewUrl,
   VideoPlayer: PreviewVideoPlayer,

@@ -4,7 +4,9 @@ import type { AlertButton } from 'react-native';
 import type { Api } from '@domain/callables';
 import type { Coordinates } from '@domain/geo/coordinates';
 import type { AuthService } from './authService';
+import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocalStore } from './localStore';
+import type { PhotoService } from './photoService';
 import type { MapViewProps } from './mapView';
 import type { OpenUrl } from './openUrl';
 import type { VideoPlayerProps } from './videoPlayer';
@@ -48,6 +50,8 @@ export type DeviceServices = {
   fileStore: FileStore;
   location: LocationService;
   dialogs: SystemDialogs;
+  photos: PhotoService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
   openUrl: OpenUrl;
   VideoPlayer: ComponentType<VideoPlayerProps>;

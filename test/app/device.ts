@@ -2,6 +2,8 @@ function createDeviceState() {
   return {
     /** By MMKV instance id. It survives restartApp. */
     mmkvStores: {},
+    /** What the user chooses in the photo picker: options of writeTestImage. Empty is Cancel. */
+    selectedPhotos: [],
     isConnected: true,
     netInfoListeners: new Set(),
     location: { isGranted: false, canAskAgain: true, willGrant: true, position: null },

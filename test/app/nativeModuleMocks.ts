@@ -4,7 +4,10 @@ import { PROFILE_TYPES } from '@domain/catalog';
 import { resetDevice } from './device';
 
 jest.mock('@legendapp/list/react-native', () => require('./mocks/legendList'));
+jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));
 jest.mock('@react-native-community/netinfo', () => require('./mocks/netInfo'));
+jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));
+jest.mock('expo-image-picker', () => require('./mocks/imagePicker'));
 jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,10 +1,13 @@
 import { openURL } from 'expo-linking';
 import { createLocalStore } from '../localStore';
+import { createPhotoService } from '../photoService';
 import type { DeviceServices } from '../services';
+import { cacheFiles } from './cacheFiles';
 import { deviceLocation } from './deviceLocation';
 import { createDocumentFileStore } from './documentFileStore';
 import { createMmkvStorage } from './mmkvStorage';
 import NativeMapView from './NativeMapView';
+import SystemDateTimePicker from './SystemDateTimePicker';
 import { systemDialogs } from './systemDialogs';
 import YouTubePlayer from './YouTubePlayer';
 
@@ -14,6 +17,8 @@ export function createDeviceServices(): DeviceServices {
     fileStore: createDocumentFileStore('drafts'),
     location: deviceLocation,
     dialogs: systemDialogs,
+    photos: createPhotoService(cacheFiles),
+    DateTimePicker: SystemDateTimePicker,
     MapView: NativeMapView,
     openUrl: openURL,
     VideoPlayer: YouTubePlayer,
