@@ -1,1 +1,1 @@
-export { default } from '@/screens/ChatListScreen';
+export { default } from '@/screens/chat/ChatListScreen';

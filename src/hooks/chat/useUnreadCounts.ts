@@ -5,20 +5,21 @@ import { subscribeToUnreadConversations } from '@/database/conversations';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 
 /** The conversations in which any of the account's profiles has unread messages. */
-export function useUnreadConversations(): Conversation[] | undefined {
+export function useUnreadConversations(): Conversation[] {
   const { firestore } = useServices();
   const { profileIds } = useAccountData().account;
-  return useLiveQuery<Conversation[]>({
+  const { data } = useLiveQuery<Conversation[]>({
     queryKey: ['unreadConversations', profileIds],
     subscribe: (observer) => subscribeToUnreadConversations(firestore, profileIds, observer),
     isPersisted: true,
-  }).data;
+  });
+  return data ?? [];
 }
 
 /** Unread messages by own profile id, without those from blocked profiles. */
 export function useUnreadCounts(): Record<string, number> {
   const { account, blockList } = useAccountData();
-  const conversations = useUnreadConversations() ?? [];
+  const conversations = useUnreadConversations();
   return Object.fromEntries(
     account.profileIds.map((id) => [id, countUnreadMessages(conversations, id, blockList)]),
   );

@@ -1,3 +1,34 @@
 import type { enChat } from '../en/chat';
 
-export const ptBrChat: typeof enChat = {};
+export const ptBrChat: typeof enChat = {
+  actingAs: 'Como {{name}}',
+  unreadCount_one: '{{count}} não lida',
+  unreadCount_other: '{{count}} não lidas',
+  emptyTitle: 'Nenhuma conversa ainda',
+  emptyMessage: 'Toque em Mensagem em um perfil ou anúncio para começar.',
+  findPeople: 'Ver quem está por perto',
+  ownText: 'Você: {{text}}',
+  unknownProfile: 'Conversa',
+  chattingAs: 'Conversando como {{name}}',
+  viewProfile: 'Ver perfil',
+  aboutPost: 'Sobre este anúncio',
+  firstMessageTitle: 'Mande um oi',
+  firstMessageHint: 'Apresente-se e conte o que você tem em mente.',
+  messageField: 'Mensagem',
+  messageOptions: 'Opções da mensagem',
+  openLink: 'Abrir {{link}}',
+  hiddenMessage: 'Ocultada pela moderação',
+  scrollToLatest: 'Ir para a última mensagem',
+  status: { sending: 'Enviando…', sent: 'Enviada', read: 'Lida', failed: 'Não enviada' },
+  unsentMessage: 'Uma mensagem não foi enviada.',
+  sendFailed: 'Sua mensagem não foi enviada. Abra a conversa para tentar de novo.',
+  notFoundTitle: 'Conversa não encontrada',
+  unavailableReasons: {
+    invalidLink: 'O link pode estar errado ou incompleto.',
+    ownProfile: 'Ele pertence à sua própria conta.',
+    blockedByUser: 'Você bloqueou este perfil. Desbloqueie para ver as mensagens de novo.',
+    unavailable: 'Ele não está mais disponível.',
+  },
+  showChats: 'Ir para Conversas',
+  showBlockedProfiles: 'Perfis bloqueados',
+};

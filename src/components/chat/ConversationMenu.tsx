@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { ProfileSummary } from '@domain/profile';
+import ActionMenuSheet, { type MenuAction } from '@/components/ui/ActionMenuSheet';
+import IconButton from '@/components/ui/IconButton';
+
+type Props = { profileId: string; profile: ProfileSummary | null | undefined };
+
+export default function ConversationMenu({ profileId, profile }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  const viewAction: MenuAction = {
+    label: t('chat.viewProfile'),
+    icon: 'person',
+    onPress: () => router.push(`/profile/${profileId}`),
+  };
+  const actions = profile ? [viewAction] : [];
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsVisible(true);
+  }
+
+  return (
+    <>
+      <IconButton icon="more" label={t('common.moreOptions')} onPress={openMenu} />
+      <ActionMenuSheet
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        actions={actions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { getOtherProfileId, type Conversation, type Message } from '@domain/chat';
+import { getPairId } from '@domain/ids';
+import { canLoadNextPage, type ListState } from '@/components/ui/listState';
+import { useServices } from '@/contexts/ServicesContext';
+import { useActiveProfile } from '@/contexts/SessionContext';
+import {
+  createConversationSource,
+  createMessageSource,
+  fetchConversation,
+} from '@/database/conversations';
+import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
+import { useLiveHistory } from './useLiveHistory';
+
+/** The listener stays attached on blur: reattaching after each chat would bill a page each time. */
+export function useConversations(): ListState<Conversation> {
+  const { firestore } = useServices();
+  const profileId = useActiveProfile().id;
+  const isProfileVisible = useIsProfileVisible();
+  const list = useLiveHistory({
+    queryKey: ['conversations', profileId],
+    source: createConversationSource(firestore, profileId),
+  });
+  const items = list.items.filter((item) => isProfileVisible(getOtherProfileId(item, profileId)));
+
+  // A page of blocked profiles leaves nothing to scroll, so scrolling cannot load the next one.
+  const needsNextPage = items.length === 0 && canLoadNextPage(list);
+  const loadNextPage = useEffectEvent(() => list.onLoadNextPage?.());
+  useEffect(() => {
+    if (needsNextPage) loadNextPage();
+  }, [needsNextPage]);
+
+  return { ...list, items, isLoading: list.isLoading || list.isLoadingNextPage || needsNextPage };
+}
+
+/** Newest first. */
+export function useMessages(otherProfileId: string): ListState<Message> {
+  const { firestore } = useServices();
+  const conversationId = getPairId(useActiveProfile().id, otherProfileId);
+  return useLiveHistory({
+    queryKey: ['messages', conversationId],
+    source: createMessageSource(firestore, conversationId),
+    isListening: useIsFocused(),
+  });
+}
+
+/** `linkedPostId` when the chat was opened from a post, or else the post it was last started from. */
+export function useOriginPostId(
+  otherProfileId: string,
+  linkedPostId: string | null,
+): string | null {
+  const { firestore } = useServices();
+  const conversationId = getPairId(useActiveProfile().id, otherProfileId);
+  const { data: conversation } = useQuery({
+    queryKey: ['conversation', conversationId],
+    queryFn: () => fetchConversation(firestore, conversationId),
+    enabled: linkedPostId === null,
+    staleTime: 0,
+  });
+  return linkedPostId ?? conversation?.originPostId ?? null;
+}
