@@ -1,6 +1,12 @@
 import { Fragment, useImperativeHandle } from 'react';
 import { ScrollView } from 'react-native';
 
+export const listCommands = {
+  scrollToEnd: jest.fn(),
+  scrollToIndex: jest.fn(),
+  scrollToOffset: jest.fn(),
+};
+
 /** Legend List renders no rows without layout events, which Jest lacks. This renders every row. */
 export function LegendList({
   ref,
@@ -11,11 +17,7 @@ export function LegendList({
   ListFooterComponent,
   ...scrollProps
 }) {
-  useImperativeHandle(ref, () => ({
-    scrollToEnd: jest.fn(),
-    scrollToIndex: jest.fn(),
-    scrollToOffset: jest.fn(),
-  }));
+  useImperativeHandle(ref, () => listCommands);
   return (
     <ScrollView testID="list" {...scrollProps}>
       {ListHeaderComponent}
