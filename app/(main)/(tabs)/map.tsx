@@ -1,1 +1,1 @@
-export { default } from '@/screens/ProfileMapScreen';
+export { default } from '@/screens/map/ProfileMapScreen';

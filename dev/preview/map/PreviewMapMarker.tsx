@@ -5,24 +5,25 @@ import type { MapMarker, MapViewProps } from '@/services/mapView';
 import { getPixelOffset, getPointAtOffset, type Camera, type Pixel } from './projection';
 import { usePointerDrag } from './usePointerDrag';
 
-type Props = Pick<MapViewProps, 'onMarkerPress' | 'onMarkerDragEnd'> & {
+type Props = Pick<MapViewProps, 'onMarkerDragEnd'> & {
   marker: MapMarker;
   camera: Camera;
   isSelected: boolean;
+  onPress: () => void;
 };
 
 export default function PreviewMapMarker({
   marker,
   camera,
   isSelected,
-  onMarkerPress,
+  onPress,
   onMarkerDragEnd,
 }: Props): ReactElement {
   const [draggedOffset, setDraggedOffset] = useState<Pixel | null>(null);
   const { x, y } = draggedOffset ?? getPixelOffset(camera, marker.point);
   const { width, height, zIndex } = getMarkerLayout(marker.appearance, isSelected);
   const pointerHandlers = usePointerDrag({
-    onPress: () => onMarkerPress?.(marker.id),
+    onPress,
     onDrag: onMarkerDragEnd && ((delta) => setDraggedOffset({ x: x + delta.x, y: y + delta.y })),
     onDragEnd() {
       if (draggedOffset) onMarkerDragEnd?.(getPointAtOffset(camera, draggedOffset));

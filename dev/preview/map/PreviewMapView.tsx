@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { calculateDestination, type Circle } from '@domain/geo/distance';
-import type { MapViewProps } from '@/services/mapView';
+import type { MapMarker, MapViewProps } from '@/services/mapView';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { useThemeName } from '@/theme/useThemeColors';
 import PreviewBasemap from './PreviewBasemap';
@@ -96,6 +96,12 @@ function MapCanvas({
     setMovedCamera(zoomCamera(camera, zoomDelta, offset));
   }
 
+  /** Google Maps centres a pressed marker. */
+  function handleMarkerPress({ id, point }: MapMarker): void {
+    setMovedCamera({ ...camera, center: point });
+    onMarkerPress?.(id);
+  }
+
   const pointerHandlers = usePointerDrag({
     onDrag: isCameraFixed ? undefined : panCamera,
     onPress: onBackgroundPress,
@@ -132,7 +138,7 @@ function MapCanvas({
             marker={marker}
             camera={camera}
             isSelected={marker.id === selectedMarkerId}
-            onMarkerPress={onMarkerPress}
+            onPress={() => handleMarkerPress(marker)}
             onMarkerDragEnd={onMarkerDragEnd}
           />
         ))}

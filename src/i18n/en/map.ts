@@ -23,7 +23,7 @@ export const enMap = {
   },
   truncated: {
     mapHint: 'Zoom in to see more',
-    listHint: 'These are the nearest. Use the filters or zoom in on the map to find others.',
+    listHint: 'There may be more farther away. Zoom in on the map to find them.',
   },
   loadFailed: "Couldn't load who's nearby",
   area: {
@@ -47,7 +47,7 @@ export const enMap = {
     profilesLabel: 'Name or @handle',
     citiesLabel: 'City name',
     area: '{{city}} · within {{radiusKm}} km',
-    everywhere: 'Results from everywhere',
+    nearestFirst: 'Nearest first',
     noMatchTitle: 'No profile with that name',
     noMatchMessage: 'Check the spelling, or try their @handle.',
     searchCities: 'Search cities instead',

@@ -25,7 +25,7 @@ export const ptBrMap: typeof enMap = {
   },
   truncated: {
     mapHint: 'Aproxime o mapa para ver mais',
-    listHint: 'Estes são os mais próximos. Use os filtros ou aproxime o mapa para achar outros.',
+    listHint: 'Pode haver outros mais longe. Aproxime o mapa para encontrá-los.',
   },
   loadFailed: 'Não foi possível carregar quem está por perto',
   area: {
@@ -49,7 +49,7 @@ export const ptBrMap: typeof enMap = {
     profilesLabel: 'Nome ou @usuário',
     citiesLabel: 'Nome da cidade',
     area: '{{city}} · até {{radiusKm}} km',
-    everywhere: 'Resultados de todos os lugares',
+    nearestFirst: 'Mais próximos',
     noMatchTitle: 'Nenhum perfil com esse nome',
     noMatchMessage: 'Confira a grafia ou tente pelo @usuário.',
     searchCities: 'Buscar em cidades',

@@ -77,7 +77,6 @@ export default function NativeMapView({
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      moveOnMarkerPress={false}
       showsIndoors={false}
       onLayout={() => setHasLayout(true)}
       onMapReady={() => setIsMapReady(true)}

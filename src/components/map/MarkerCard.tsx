@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getActivityPeriod } from '@domain/activity';
+import { getProfileGroup } from '@domain/catalog';
+import type { Profile } from '@domain/profile';
+import { joinAccessibilityLabel, useAnnouncement } from '@/components/ui/accessibility';
+import AppIcon from '@/components/ui/AppIcon';
+import AppPressable from '@/components/ui/AppPressable';
+import AppText from '@/components/ui/AppText';
+import Avatar from '@/components/ui/Avatar';
+import Button from '@/components/ui/Button';
+import ButtonRow from '@/components/ui/ButtonRow';
+import { useAccountData } from '@/contexts/SessionContext';
+import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
+import { useOpenProfile } from '@/hooks/profiles/useOpenProfile';
+import { useNow } from '@/hooks/useNow';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii } from '@/theme/radii';
+import { spacing } from '@/theme/spacing';
+import { describeMusic, joinDetails } from './describeProfile';
+import FloatingCard from './FloatingCard';
+
+export default function MarkerCard({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { account } = useAccountData();
+  const openProfile = useOpenProfile();
+  const getDistanceLabel = useDistanceLabel();
+  const activityPeriod = getActivityPeriod(profile.lastActiveAt, useNow());
+
+  const { id, name, type, level, commitment } = profile;
+  const [videoId] = profile.youtubeIds;
+  const overline = joinDetails(t(`catalog.profileType.${type}`), getDistanceLabel(profile));
+  const summary = joinDetails(describeMusic(profile, t), level && t(`catalog.skillLevel.${level}`));
+  const status = joinDetails(
+    activityPeriod && t(`profiles.activity.${activityPeriod}`),
+    commitment && t(`catalog.commitment.${commitment}`),
+  );
+  const accessibilityLabel = joinAccessibilityLabel(name, overline, summary);
+  useAnnouncement(accessibilityLabel);
+
+  return (
+    <FloatingCard>
+      <AppPressable
+        accessibilityLabel={accessibilityLabel}
+        accessibilityHint={t('map.card.viewProfile')}
+        onPress={() => openProfile(profile)}
+        style={styles.header}
+      >
+        <Avatar profile={profile} size="large" />
+        <View style={styles.text}>
+          <AppText variant="label" color={getProfileGroup(type)} numberOfLines={1}>
+            {overline}
+          </AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={1}>
+            {summary || `@${profile.handle}`}
+          </AppText>
+        </View>
+        <AppIcon name="chevronRight" size={20} color="onSurfaceVariant" />
+      </AppPressable>
+      {!!status && (
+        <View style={styles.status}>
+          {activityPeriod && <View style={styles.activityDot} />}
+          <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
+            {status}
+          </AppText>
+        </View>
+      )}
+      <ButtonRow>
+        {videoId ? (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="play"
+            label={t('map.card.listen')}
+            onPress={() => router.push(`/video/${videoId}`)}
+          />
+        ) : (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('map.card.viewProfile')}
+            onPress={() => openProfile(profile)}
+          />
+        )}
+        {!account.profileIds.includes(id) && (
+          <Button
+            isCompact
+            icon="chat"
+            label={t('map.card.message')}
+            isDisabled={account.status === 'suspended'}
+            onPress={() => router.push(`/chat/${id}`)}
+          />
+        )}
+      </ButtonRow>
+    </FloatingCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  activityDot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.success,
+  },
+}));

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyView from '@/components/ui/EmptyView';
+import { useProfileNameSearch } from '@/hooks/profiles/useProfileNameSearch';
+import ProfileResultList from './ProfileResultList';
+
+type Props = { query: string; onOpenCitySearch: () => void };
+
+export default function NameSearchResults({ query, onOpenCitySearch }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { data = [], isLoading, error, retry } = useProfileNameSearch(query);
+  return (
+    <ProfileResultList
+      hasHandles
+      profiles={data}
+      isLoading={isLoading}
+      isError={!!error}
+      onRetry={retry}
+      emptyView={
+        <EmptyView
+          icon="search"
+          title={t('map.search.noMatchTitle')}
+          message={t('map.search.noMatchMessage')}
+          action={{ label: t('map.search.searchCities'), onPress: onOpenCitySearch }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+import type { Profile } from '@domain/profile';
+
+const MAX_LISTED_VALUES = 2;
+
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** A musician's first instruments. For the other types, or without instruments, the first genres. */
+export function describeMusic({ type, instruments, genres }: Profile, t: TFunction): string {
+  const labels =
+    type === 'musician' && instruments.length > 0
+      ? instruments.map((instrument) => t(`catalog.instrument.${instrument}`))
+      : genres.map((genre) => t(`catalog.genre.${genre}`));
+  return labels.slice(0, MAX_LISTED_VALUES).join(', ');
+}
