@@ -3,7 +3,7 @@ import type { Circle } from './distance';
 import { isLeafCell, type SearchCell } from './searchCell';
 
 /** The width of a stored geohash cell. Locations are no more precise, so the order need not be. */
-const DISTANCE_TOLERANCE_KM = 1.2;
+export const DISTANCE_TOLERANCE_KM = 1.2;
 
 export type GeoItem = Coordinates & { id: string; geohash: string };
 
