@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import NotificationBell from '@/components/notifications/NotificationBell';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
@@ -68,7 +67,6 @@ export default function MapTopControls({ search }: Props): ReactElement {
       <View style={styles.row}>
         <SearchButton search={search} />
         <ProfileFiltersButton />
-        <NotificationBell />
       </View>
       <RadiusSlider
         radiusKm={radiusKm}

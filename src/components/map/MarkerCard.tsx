@@ -35,7 +35,7 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
   const overline = joinDetails(t(`catalog.profileType.${type}`), getDistanceLabel(profile));
   const summary = joinDetails(describeMusic(profile, t), level && t(`catalog.skillLevel.${level}`));
   const status = joinDetails(
-    activityPeriod && t(`profiles.activity.${activityPeriod}`),
+    activityPeriod && t(`map.card.activity.${activityPeriod}`),
     commitment && t(`catalog.commitment.${commitment}`),
   );
   const accessibilityLabel = joinAccessibilityLabel(name, overline, summary);

@@ -56,7 +56,11 @@ export function useMapSearch(visibleArea?: Circle): MapSearchState {
     queryKey: [QUERY_KEY_PREFIX, search],
     queryFn: () =>
       readCachedResult(queryClient, search) ??
-      runMapSearch(search, (options) => fetchNearbyProfiles(firestore, options), Date.now()),
+      runMapSearch<Profile>(
+        search,
+        (options) => fetchNearbyProfiles(firestore, options),
+        Date.now(),
+      ),
     initialData: () => readCachedResult(queryClient, search),
     placeholderData: keepPreviousData,
     enabled: isFocused,
