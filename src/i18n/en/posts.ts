@@ -1,4 +1,5 @@
 export const enPosts = {
+  title: 'Post',
   notFoundTitle: 'Post not found',
   notFoundMessage: 'It may have been deleted, or the link may be wrong.',
   openFeed: 'See other posts',
@@ -6,7 +7,7 @@ export const enPosts = {
   discountFrom: '{{discountPct}}% off {{originalPrice}}',
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
-  timeZoneNote: '{{city}} time',
+  timeZoneNote: 'Local time of the event',
   message: 'Message',
   messageProfile: 'Message {{name}}',
   state: { expired: 'Expired', filled: 'Filled', hidden: 'Hidden' },
@@ -42,15 +43,13 @@ export const enPosts = {
   interest: {
     toggle: 'Interested',
     title: "Who's interested",
-    count_one: '{{count}} interested',
-    count_other: '{{count}} interested',
     emptyTitle: 'Nobody yet',
     emptyMessage: 'Whoever taps Interested shows up here. Sharing the post helps.',
   },
   matches: {
     title: 'Matches',
     hint: 'Nearby profiles that fit this post',
-    within: 'Within {{radiusKm}} km',
+    summary: '{{title}} · within {{radiusKm}} km',
     substitute: 'available as a substitute',
     freeOnEventDay: 'free that day',
     emptyTitle: 'No matches yet',

@@ -1,3 +1,30 @@
 import type { enComments } from '../en/comments';
 
-export const ptBrComments: typeof enComments = {};
+export const ptBrComments: typeof enComments = {
+  title: 'Comentários',
+  count_one: '{{count}} comentário',
+  count_other: '{{count}} comentários',
+  empty: 'Nenhum comentário ainda. Faça uma pergunta ou marque com @ quem precisa ver isto.',
+  emptyClosed: 'Nenhum comentário.',
+  showMore: 'Mostrar mais comentários',
+  commentAs: 'Comentar como {{name}}',
+  replyAs: 'Responder como {{name}}',
+  reply: 'Responder',
+  replyTo: 'Responder a {{name}}',
+  replyingTo: 'Respondendo a {{name}}',
+  cancelReply: 'Cancelar resposta',
+  mention: 'Mencionar {{name}}, @{{handle}}',
+  report: 'Denunciar',
+  reportLabel: 'Denunciar comentário',
+  deleteLabel: 'Excluir comentário',
+  deleteTitle: 'Excluir este comentário?',
+  deleteMessage: 'Não dá para desfazer.',
+  deleting: 'Excluindo…',
+  sending: 'Enviando…',
+  notSent: 'Não enviado',
+  interrupted: 'Este comentário não chegou a ser publicado.',
+  discardTitle: 'Descartar este comentário?',
+  deleted: 'Comentário excluído',
+  hidden: 'Comentário removido pela moderação',
+  unavailable: 'Comentário indisponível',
+};

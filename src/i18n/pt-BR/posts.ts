@@ -1,6 +1,7 @@
 import type { enPosts } from '../en/posts';
 
 export const ptBrPosts: typeof enPosts = {
+  title: 'Anúncio',
   notFoundTitle: 'Anúncio não encontrado',
   notFoundMessage: 'Ele pode ter sido excluído, ou o link pode estar errado.',
   openFeed: 'Ver outros anúncios',
@@ -8,7 +9,7 @@ export const ptBrPosts: typeof enPosts = {
   discountFrom: '{{discountPct}}% de desconto sobre {{originalPrice}}',
   daysLeft_one: 'Resta {{count}} dia',
   daysLeft_other: 'Restam {{count}} dias',
-  timeZoneNote: 'horário de {{city}}',
+  timeZoneNote: 'Horário local do evento',
   message: 'Mensagem',
   messageProfile: 'Enviar mensagem para {{name}}',
   state: { expired: 'Expirado', filled: 'Preenchido', hidden: 'Oculto' },
@@ -44,15 +45,13 @@ export const ptBrPosts: typeof enPosts = {
   interest: {
     toggle: 'Tenho interesse',
     title: 'Interessados',
-    count_one: '{{count}} interessado',
-    count_other: '{{count}} interessados',
     emptyTitle: 'Ninguém ainda',
     emptyMessage: 'Quem tocar em Tenho interesse aparece aqui. Compartilhar o anúncio ajuda.',
   },
   matches: {
     title: 'Quem combina',
     hint: 'Perfis por perto que combinam com o anúncio',
-    within: 'Em até {{radiusKm}} km',
+    summary: '{{title}} · em até {{radiusKm}} km',
     substitute: 'disponível como sub',
     freeOnEventDay: 'livre no dia',
     emptyTitle: 'Ninguém combina ainda',

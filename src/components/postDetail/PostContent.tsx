@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { removeDuplicates } from '@domain/arrays';
+import { getPostState, type Post } from '@domain/post';
+import { DAY_MS } from '@domain/time';
+import PostPrice from '@/components/posts/PostPrice';
+import AppIcon from '@/components/ui/AppIcon';
+import AppText from '@/components/ui/AppText';
+import AvatarRow from '@/components/ui/AvatarRow';
+import Banner from '@/components/ui/Banner';
+import LinkedText from '@/components/ui/LinkedText';
+import SectionLabel from '@/components/ui/SectionLabel';
+import VideoThumbnails from '@/components/videos/VideoThumbnails';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
+import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
+import { useNow } from '@/hooks/useNow';
+import { spacing } from '@/theme/spacing';
+import AuthorActions from './AuthorActions';
+import PostEventDate from './PostEventDate';
+import PostStateBanner from './PostStateBanner';
+import SeekingTags from './SeekingTags';
+import VisitorActions from './VisitorActions';
+
+export default function PostContent({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const switchProfile = useSwitchProfile();
+  const getDistanceLabel = useDistanceLabel();
+  const isAuthor = useActiveProfile().id === post.profileId;
+  const isOwnAccount = useAccountData().account.profileIds.includes(post.profileId);
+  const state = getPostState(post, now);
+  const daysLeft = Math.ceil((post.expiresAt - now) / DAY_MS);
+  // The distance label is the city itself for a post that has only a city.
+  const authorDetails = removeDuplicates([
+    t(`catalog.profileType.${post.author.type}`),
+    post.city,
+    getDistanceLabel(post),
+  ]);
+
+  return (
+    <View style={styles.content}>
+      <PostStateBanner state={state} isOwnAccount={isOwnAccount} />
+      <View style={styles.heading}>
+        <AppText variant="label" color="primary">
+          {t(`catalog.postCategory.${post.category}`)}
+          {state === 'active' && ` · ${t('posts.daysLeft', { count: daysLeft })}`}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {post.title}
+        </AppText>
+        <PostPrice post={post} isLarge />
+      </View>
+      <PostEventDate post={post} />
+      {post.body !== '' && <LinkedText selectable text={post.body} />}
+      <SeekingTags post={post} />
+      {post.youtubeIds.length > 0 && (
+        <View style={styles.videos}>
+          <SectionLabel label={t('posts.video.listen')} />
+          <VideoThumbnails youtubeIds={post.youtubeIds} />
+        </View>
+      )}
+      <View style={styles.author}>
+        <AvatarRow
+          profile={post.author}
+          subtitle={authorDetails.join(' · ')}
+          trailing={<AppIcon name="chevronRight" size={20} color="outline" />}
+          onPress={() => router.push(`/profile/${post.profileId}`)}
+        />
+      </View>
+      {isAuthor && state !== 'hidden' && <AuthorActions post={post} state={state} />}
+      {isOwnAccount && !isAuthor && (
+        <Banner
+          icon="switchProfile"
+          message={t('posts.siblingNotice', { name: post.author.name })}
+          action={{ label: t('posts.switchProfile'), onPress: () => switchProfile(post.profileId) }}
+        />
+      )}
+      {!isOwnAccount && <VisitorActions post={post} isActive={state === 'active'} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  heading: { gap: spacing.xs },
+  videos: { gap: spacing.sm },
+  author: { marginVertical: -spacing.xs },
+});

@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Post } from '@domain/post';
+import Button from '@/components/ui/Button';
+import ButtonRow from '@/components/ui/ButtonRow';
+import IconButton from '@/components/ui/IconButton';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useInterestToggle } from '@/hooks/postDetail/useInterestToggle';
+import { useCanWrite } from '@/hooks/session/useCanWrite';
+import { useOpenWhatsApp } from '@/hooks/useOpenWhatsApp';
+
+type Props = { post: Post; isActive: boolean };
+
+export default function VisitorActions({ post, isActive }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const profileId = useActiveProfile().id;
+  const isSuspended = useAccountData().account.status === 'suspended';
+  const canWrite = useCanWrite();
+  const openWhatsApp = useOpenWhatsApp();
+  const { isInterested, toggleInterest } = useInterestToggle(post.id);
+  const numberLookup = useMutation({
+    mutationFn: () => api.getWhatsAppNumber({ profileId, postId: post.id }),
+  });
+
+  function contactOnWhatsApp(): void {
+    const greeting = t('posts.whatsApp.greeting', { title: post.title });
+    numberLookup.mutate(undefined, {
+      onSuccess: ({ whatsapp }) => openWhatsApp(whatsapp, greeting),
+    });
+  }
+
+  const whatsAppButton = isActive && post.showWhatsapp && (
+    <IconButton
+      variant="success"
+      icon="whatsApp"
+      label={t('posts.whatsApp.open')}
+      isLoading={numberLookup.isPending}
+      isDisabled={!canWrite}
+      onPress={contactOnWhatsApp}
+    />
+  );
+  return (
+    <ButtonRow trailing={whatsAppButton}>
+      {/* An interest can still be withdrawn after the post has ended. */}
+      {(isActive || isInterested) && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={isInterested ? 'starFilled' : 'star'}
+          label={t('posts.interest.toggle')}
+          aria-selected={isInterested}
+          isDisabled={!canWrite}
+          onPress={toggleInterest}
+        />
+      )}
+      <Button
+        isCompact
+        icon="chat"
+        label={t('posts.message')}
+        isDisabled={isSuspended}
+        onPress={() => router.push(`/chat/${post.profileId}?postId=${post.id}`)}
+      />
+    </ButtonRow>
+  );
+}

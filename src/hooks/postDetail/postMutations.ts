@@ -1,0 +1,62 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { Post, PostDurationDays } from '@domain/post';
+import { showToast } from '@/components/ui/toast';
+import { useServices } from '@/contexts/ServicesContext';
+import { cachePost, cachePostRemoval, invalidatePostLists } from '@/hooks/posts/postQueries';
+import { useFormatters } from '@/i18n/useFormatters';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+function useApplyPostChange(): (post: Post) => void {
+  const queryClient = useQueryClient();
+  return (post) => {
+    cachePost(queryClient, post);
+    invalidatePostLists(queryClient);
+    playSuccessHaptic();
+  };
+}
+
+export function useRenewPost({
+  id: postId,
+  profileId,
+}: Post): UseMutationResult<Post, Error, PostDurationDays> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { formatLocalDate } = useFormatters();
+  const applyPostChange = useApplyPostChange();
+  return useMutation({
+    mutationFn: (durationDays) => api.renewPost({ profileId, postId, durationDays }),
+    onSuccess(post) {
+      applyPostChange(post);
+      showToast(t('posts.renew.done', { date: formatLocalDate(post.expiresAt) }));
+    },
+  });
+}
+
+export function useSetPostFilled({
+  id: postId,
+  profileId,
+}: Post): UseMutationResult<Post, Error, boolean> {
+  const { api } = useServices();
+  const applyPostChange = useApplyPostChange();
+  return useMutation({
+    mutationFn: (isFilled) => api.setPostFilled({ profileId, postId, isFilled }),
+    onSuccess: applyPostChange,
+  });
+}
+
+export function useDeletePost({
+  id: postId,
+  profileId,
+}: Post): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.deletePost({ profileId, postId }),
+    onSuccess() {
+      cachePostRemoval(queryClient, postId);
+      showToast(t('posts.delete.done'));
+    },
+  });
+}
