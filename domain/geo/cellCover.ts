@@ -89,3 +89,13 @@ export function coverCircleWithPrefixes(
 ): string[] {
   return coverCircle({ center, radiusKm }, maxCellCount).map((cell) => formatPrefix(cell.bits));
 }
+
+/** The key of the cell of `bitLength` bits that contains `point`. */
+export function getGeohashPrefix(point: Coordinates, bitLength: number): string {
+  return formatPrefix(findContainingCell(point, bitLength).bits);
+}
+
+/** The keys of every cell of `bitLength` bits that intersects the circle. */
+export function coverCircleUniformly(circle: Circle, bitLength: number): string[] {
+  return findIntersectingCells(ROOT_CELL, bitLength, circle).map(({ bits }) => formatPrefix(bits));
+}

@@ -7,20 +7,13 @@ import type { Profile } from '@domain/profile';
 import { DAY_MS, type EpochMs } from '@domain/time';
 import type { ProfileAccess } from '../core/collections';
 import type { Stored } from '../core/stored';
-import type { NearbySubscription } from './subscriptions';
+import { getSubscriptionPrefixes, type NearbySubscription } from './subscriptions';
 
 export const SUBSCRIPTION_PAGE_SIZE = 200;
 
 export type AnnouncedPost = Pick<
   Post,
-  | 'profileId'
-  | 'lat'
-  | 'lng'
-  | 'geohashPrefixes'
-  | 'status'
-  | 'filledAt'
-  | 'expiresAt'
-  | 'createdAt'
+  'profileId' | 'lat' | 'lng' | 'status' | 'filledAt' | 'expiresAt' | 'createdAt'
 >;
 
 /** `eligibleAt` never decreases, so a subscription cannot move behind the cursor and be missed. */
@@ -96,7 +89,7 @@ export async function findNearbyRecipients(
   const [blockList, candidates] = await Promise.all([
     source.getBlockList(authorAccess.accountId),
     source.findSubscriptions({
-      geohashPrefixes: post.geohashPrefixes,
+      geohashPrefixes: getSubscriptionPrefixes(post),
       now,
       cursor,
       limit: SUBSCRIPTION_PAGE_SIZE,

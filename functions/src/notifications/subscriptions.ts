@@ -1,5 +1,5 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { coverCircleWithPrefixes } from '@domain/geo/cellCover';
+import { coverCircleUniformly, getGeohashPrefix } from '@domain/geo/cellCover';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { createDefaultNotificationPrefs, type NotificationPrefs } from '@domain/notification';
 import type { EpochMs } from '@domain/time';
@@ -20,10 +20,22 @@ export type NearbySubscription = Coordinates & {
   eligibleAt: EpochMs;
 };
 
-/** These cells are stored and not queried, so Firestore's limit of 30 does not apply. */
-const MAX_SUBSCRIPTION_CELLS = 60;
+/** Cells of about 5 × 5, 20 × 10 and 39 × 39 km. Each size adds one disjunction to a post's query. */
+const CELL_BIT_LENGTHS = { small: 25, medium: 22, large: 19 };
+const MAX_RADIUS_KM_BY_CELL_SIZE = { small: 12, medium: 40 };
 
 export const subscriptions = getCollection<NearbySubscription>('subscriptions');
+
+function selectCellBitLength(radiusKm: number): number {
+  if (radiusKm <= MAX_RADIUS_KM_BY_CELL_SIZE.small) return CELL_BIT_LENGTHS.small;
+  if (radiusKm <= MAX_RADIUS_KM_BY_CELL_SIZE.medium) return CELL_BIT_LENGTHS.medium;
+  return CELL_BIT_LENGTHS.large;
+}
+
+/** A subscription whose radius contains `point` stores exactly one of these keys. */
+export function getSubscriptionPrefixes(point: Coordinates): string[] {
+  return Object.values(CELL_BIT_LENGTHS).map((bitLength) => getGeohashPrefix(point, bitLength));
+}
 
 /** A subscription that has received no notification. */
 export function buildSubscription(
@@ -31,6 +43,7 @@ export function buildSubscription(
   { lat, lng }: Coordinates,
   accountId: string,
 ): Stored<NearbySubscription> {
+  const circle = { center: { lat, lng }, radiusKm: nearbyRadiusKm };
   return {
     profileId,
     accountId,
@@ -38,7 +51,7 @@ export function buildSubscription(
     lng,
     radiusKm: nearbyRadiusKm,
     geohashPrefixes: kinds.nearby_post
-      ? coverCircleWithPrefixes({ lat, lng }, nearbyRadiusKm, MAX_SUBSCRIPTION_CELLS)
+      ? coverCircleUniformly(circle, selectCellBitLength(nearbyRadiusKm))
       : [],
     notificationTimesByPostId: {},
     eligibleAt: Timestamp.fromMillis(0),
