@@ -1,4 +1,10 @@
-import type { Genre, Instrument, PostCategory, ProfileType } from './catalog';
+import {
+  POST_CATEGORIES,
+  type Genre,
+  type Instrument,
+  type PostCategory,
+  type ProfileType,
+} from './catalog';
 import { calculateDistanceKm } from './geo/distance';
 import { EMPTY_PROFILE_FILTERS, type ProfileFilters } from './geo/profileFilters';
 import type { Post } from './post';
@@ -17,6 +23,11 @@ const SOUGHT_PROFILE_TYPES: Partial<Record<PostCategory, ProfileType>> = {
   seeking_musician: 'musician',
   seeking_band: 'band',
 };
+
+/** The category of the posts that seek a profile of `type`. Null for a business. */
+export function getSeekingCategory(type: ProfileType): PostCategory | null {
+  return POST_CATEGORIES.find((category) => SOUGHT_PROFILE_TYPES[category] === type) ?? null;
+}
 
 /** What `post` asks of a profile. Null unless it is a seeking post with something to match on. */
 export function getMatchFilters(post: Post): ProfileFilters | null {

@@ -1,1 +1,1 @@
-export { default } from '@/screens/FeedScreen';
+export { default } from '@/screens/feed/FeedScreen';

@@ -1,1 +1,1 @@
-export { default } from '@/screens/NetworkScreen';
+export { default } from '@/screens/network/NetworkScreen';

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { isEventPast } from '@domain/feed/postFeed';
 import { getPostState, type Post } from '@domain/post';
 import type { EpochMs } from '@domain/time';
+import { joinDetails } from '@/components/map/describeProfile';
 import TimelineEntry from '@/components/ui/TimelineEntry';
 import { useOpenPost } from '@/hooks/posts/useOpenPost';
-import { joinLabels, usePostLabels } from '@/hooks/posts/usePostLabels';
+import { usePostLabels } from '@/hooks/posts/usePostLabels';
 import { useNow } from '@/hooks/useNow';
 import type { ColorName } from '@/theme/colors';
 
@@ -31,11 +32,11 @@ export default function PostTimelineEntry({ post, hasAuthor = false }: Props): R
   const labels = usePostLabels(post);
   const inactiveReason = getInactiveReason(post, useNow());
   const label = inactiveReason
-    ? joinLabels(t(`feed.inactiveReason.${inactiveReason}`), labels.category)
-    : joinLabels(labels.category, labels.eventDate ? null : labels.age);
+    ? joinDetails(t(`feed.inactiveReason.${inactiveReason}`), labels.category)
+    : joinDetails(labels.category, labels.eventDate ? null : labels.age);
   const subtitle = hasAuthor
-    ? joinLabels(post.author.name, labels.eventDate, labels.price)
-    : joinLabels(labels.eventDate, labels.price, labels.interests, labels.comments);
+    ? joinDetails(post.author.name, labels.eventDate, labels.price)
+    : joinDetails(labels.eventDate, labels.price, labels.interests, labels.comments);
 
   return (
     <TimelineEntry

@@ -5,6 +5,7 @@ import TabCapsule from '@/components/ui/TabCapsule';
 import type { TabItem } from '@/components/ui/TabCapsuleItem';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
+import { useNetwork } from '@/hooks/network/networkQueries';
 
 type TabName = 'map' | 'feed' | 'network' | 'chats' | 'me';
 
@@ -12,6 +13,7 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
   const { t } = useTranslation();
   const activeProfile = useActiveProfile();
   const unreadCount = useUnreadCounts()[activeProfile.id];
+  const requestCount = useNetwork().data?.receivedRequestIds.length;
 
   function describeTab(name: TabName): Pick<TabItem, 'key' | 'label' | 'isSelected' | 'onPress'> {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -30,7 +32,12 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
   const items: TabItem[] = [
     { ...describeTab('map'), icon: 'map', selectedIcon: 'mapFilled' },
     { ...describeTab('feed'), icon: 'feed', selectedIcon: 'feedFilled' },
-    { ...describeTab('network'), icon: 'network', selectedIcon: 'networkFilled' },
+    {
+      ...describeTab('network'),
+      icon: 'network',
+      selectedIcon: 'networkFilled',
+      badgeCount: requestCount,
+    },
     { ...describeTab('chats'), icon: 'chat', selectedIcon: 'chatFilled', badgeCount: unreadCount },
     { ...describeTab('me'), profile: activeProfile },
   ];

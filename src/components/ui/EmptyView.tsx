@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
@@ -17,9 +17,11 @@ type Props = {
   message?: string;
   /** The next step. */
   action?: { label: string; onPress: () => void; icon?: IconName };
+  /** An alternative to `action`, such as a text button. */
+  children?: ReactNode;
 };
 
-export default function EmptyView({ icon, title, message, action }: Props): ReactElement {
+export default function EmptyView({ icon, title, message, action, children }: Props): ReactElement {
   const styles = useStyles();
   const hasIllustration = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
   return (
@@ -44,6 +46,7 @@ export default function EmptyView({ icon, title, message, action }: Props): Reac
         )}
       </View>
       {action && <Button {...action} />}
+      {!!children && <View style={styles.alternative}>{children}</View>}
     </View>
   );
 }
@@ -68,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.capsule,
     backgroundColor: colors.primaryContainer,
   },
+  alternative: { marginTop: -spacing.lg },
   text: { width: '100%', maxWidth: 320, gap: spacing.sm },
 }));

@@ -8,22 +8,19 @@ type PostLabels = {
   category: string;
   age: string;
   eventDate: string | null;
+  eventTime: string | null;
   /** After the discount, with its unit. */
   price: string | null;
   interests: string | null;
   comments: string | null;
 };
 
-/** Joins the non-empty `parts` into one line, such as "3 km · 2 h ago". */
-export function joinLabels(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** The short texts from which the lists build a post's row. */
 export function usePostLabels(post: Post): PostLabels {
   const { t } = useTranslation();
-  const { formatEventDate, formatPrice, formatRelativeAge } = useFormatters();
-  const { eventAt, eventTimeZone, price, priceUnit, interestCount, commentCount } = post;
+  const { formatClockTime, formatEventDate, formatPrice, formatRelativeAge } = useFormatters();
+  const { eventAt, price, priceUnit, interestCount, commentCount } = post;
+  const timeZone = post.eventTimeZone ?? undefined;
 
   function formatFinalPrice(priceCents: number): string {
     const finalPriceCents = calculateDiscountedPrice(priceCents, post.discountPct ?? 0);
@@ -36,7 +33,8 @@ export function usePostLabels(post: Post): PostLabels {
   return {
     category: t(`catalog.postCategory.${post.category}`),
     age: formatRelativeAge(post.createdAt),
-    eventDate: eventAt === null ? null : formatEventDate(eventAt, eventTimeZone ?? undefined),
+    eventDate: eventAt === null ? null : formatEventDate(eventAt, timeZone),
+    eventTime: eventAt === null ? null : formatClockTime(eventAt, timeZone),
     price: price === null ? null : formatFinalPrice(price),
     interests: interestCount > 0 ? t('feed.interestCount', { count: interestCount }) : null,
     comments: commentCount > 0 ? t('feed.commentCount', { count: commentCount }) : null,

@@ -34,6 +34,8 @@ export type PostListState = ListState<Post> & {
   firstPagePosts: Post[] | undefined;
   /** The last page is short because its read budget ran out. */
   isBudgetExhausted: boolean;
+  /** The latest read of the first page failed, and no other is under way. */
+  hasReloadFailed: boolean;
 };
 
 /** A paged list of posts without those of blocked profiles. It reads only on a focused screen. */
@@ -77,5 +79,6 @@ export function usePostList<Cursor>({
     ...list,
     firstPagePosts: pages?.[0]?.items,
     isBudgetExhausted: pages?.at(-1)?.isBudgetExhausted ?? false,
+    hasReloadFailed: query.isError && !query.isFetchNextPageError && !query.isFetching,
   };
 }

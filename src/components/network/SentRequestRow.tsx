@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
+import { useChangeConnection } from '@/hooks/network/networkQueries';
+import type { NetworkMember } from '@/hooks/network/useNetworkMembers';
+import MemberRow from './MemberRow';
+
+export default function SentRequestRow({ id, profile }: NetworkMember): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const changeConnection = useChangeConnection(id);
+  const name = profile?.name ?? t('common.deletedProfile');
+  return (
+    <MemberRow profile={profile}>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('common.cancel')}
+        accessibilityLabel={t('network.cancelLabel', { name })}
+        isDisabled={!isOnline}
+        onPress={() => changeConnection('removeConnection')}
+      />
+    </MemberRow>
+  );
+}

@@ -1,0 +1,95 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listFeedFilters, type FeedFilter, type FeedSegment } from '@domain/feed/feedFilter';
+import type { Post } from '@domain/post';
+import AgendaEntry from '@/components/feed/AgendaEntry';
+import FeedEmptyView from '@/components/feed/FeedEmptyView';
+import LoadOlderPosts from '@/components/feed/LoadOlderPosts';
+import OutdatedFeedBanner from '@/components/feed/OutdatedFeedBanner';
+import PostCard from '@/components/feed/PostCard';
+import NotificationBell from '@/components/notifications/NotificationBell';
+import PostCardsSkeleton from '@/components/skeletons/PostCardsSkeleton';
+import TimelineSkeleton from '@/components/skeletons/TimelineSkeleton';
+import ChipGroup from '@/components/ui/ChipGroup';
+import IconButton from '@/components/ui/IconButton';
+import ListScreen from '@/components/ui/ListScreen';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useSearchArea } from '@/contexts/SearchAreaContext';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useFeed } from '@/hooks/feed/useFeed';
+import { spacing } from '@/theme/spacing';
+
+const SEGMENTS: FeedSegment[] = ['nearby', 'network'];
+const ESTIMATED_CARD_HEIGHT = 260;
+
+export default function FeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { cityName, radiusKm } = useSearchArea();
+  const isSuspended = useAccountData().account.status === 'suspended';
+  const filters = listFeedFilters(useActiveProfile().type);
+  const [segment, setSegment] = useState<FeedSegment>('nearby');
+  const [selectedFilter, setSelectedFilter] = useState<FeedFilter>('all');
+  // A switch of profile can take the selected chip away.
+  const filter = filters.includes(selectedFilter) ? selectedFilter : 'all';
+  const isAgenda = filter === 'gig_event';
+  const feed = useFeed(segment, filter);
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
+
+  function getSummary(): string {
+    if (segment === 'network') return t('feed.networkSummary');
+    if (cityName === null) return t('feed.radiusSummary', { radiusKm });
+    return t('feed.areaSummary', { city: cityName, radiusKm });
+  }
+
+  function renderPost(post: Post, index: number): ReactElement {
+    if (isAgenda) return <AgendaEntry post={post} previousPost={feed.items[index - 1]} />;
+    return <PostCard post={post} />;
+  }
+
+  return (
+    <ListScreen
+      isTabScreen
+      title={t('shell.tabs.feed')}
+      subtitle={getSummary()}
+      headerActions={
+        <>
+          <NotificationBell />
+          <IconButton
+            icon="add"
+            label={t('feed.newPost')}
+            isDisabled={isSuspended}
+            onPress={() => router.push('/compose')}
+          />
+        </>
+      }
+      listHeader={
+        <>
+          <SegmentedControl
+            options={SEGMENTS.map((value) => ({ value, label: t(`feed.segment.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+          <ChipGroup
+            isScrollable
+            options={filters.map((value) => ({ value, label: t(`feed.filter.${value}`) }))}
+            value={filter}
+            onChange={setSelectedFilter}
+          />
+          <OutdatedFeedBanner feed={feed} />
+        </>
+      }
+      listRef={listRef}
+      list={feed}
+      renderItem={renderPost}
+      getItemKey={(post) => post.id}
+      itemGap={isAgenda ? 0 : spacing.md}
+      estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+      skeleton={isAgenda ? <TimelineSkeleton /> : <PostCardsSkeleton />}
+      emptyView={!feed.isPagingPaused && <FeedEmptyView segment={segment} filter={filter} />}
+      listFooter={<LoadOlderPosts feed={feed} isAgenda={isAgenda} />}
+    />
+  );
+}
