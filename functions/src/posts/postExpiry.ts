@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Post, PostDurationDays } from '@domain/post';
-import { DAY_MS } from '@domain/time';
+import { calculateExpiry } from '@domain/postDuration';
 import { collections } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Stored } from '../core/stored';
@@ -11,7 +11,7 @@ export function buildActivePeriod(
   durationDays: PostDurationDays,
   now: Timestamp,
 ): Pick<Stored<Post>, 'status' | 'durationDays' | 'expiresAt'> {
-  const expiresAt = Timestamp.fromMillis(now.toMillis() + durationDays * DAY_MS);
+  const expiresAt = Timestamp.fromMillis(calculateExpiry(durationDays, now.toMillis()));
   return { status: 'active', durationDays, expiresAt };
 }
 

@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SearchAreaContext } from '@/contexts/SearchAreaContext';
+import { useOrphanedDraftCleanup } from '@/hooks/composer/useOrphanedDraftCleanup';
 import { useSearchAreaState } from '@/hooks/location/useSearchAreaState';
 
 /** Everything that needs an active profile. Detail screens are pushed over the tabs. */
 export default function MainStackLayout(): ReactElement {
   const searchArea = useSearchAreaState();
+  useOrphanedDraftCleanup();
   return (
     <SearchAreaContext value={searchArea}>
       <Stack screenOptions={{ headerShown: false }} />

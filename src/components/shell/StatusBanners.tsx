@@ -5,7 +5,12 @@ import Banner from '@/components/ui/Banner';
 import { useSession } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 
-export default function StatusBanners(): ReactElement {
+type Props = {
+  /** Says what being offline means on this screen. */
+  offlineMessage?: string;
+};
+
+export default function StatusBanners({ offlineMessage }: Props): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const isOnline = useIsOnline();
@@ -14,7 +19,11 @@ export default function StatusBanners(): ReactElement {
   return (
     <>
       {!isOnline && (
-        <Banner icon="offline" title={t('common.offline')} message={t('shell.offlineMessage')} />
+        <Banner
+          icon="offline"
+          title={t('common.offline')}
+          message={offlineMessage ?? t('shell.offlineMessage')}
+        />
       )}
       {isSuspended && (
         <Banner

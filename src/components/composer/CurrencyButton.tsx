@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { removeDuplicates } from '@domain/arrays';
+import { CURRENCY_CODES, getCountryCurrency } from '@domain/currency';
+import { joinAccessibilityLabel } from '@/components/ui/accessibility';
+import AppIcon from '@/components/ui/AppIcon';
+import AppPressable from '@/components/ui/AppPressable';
+import AppText from '@/components/ui/AppText';
+import ChipGroup from '@/components/ui/ChipGroup';
+import SectionLabel from '@/components/ui/SectionLabel';
+import Sheet from '@/components/ui/Sheet';
+import { spacing } from '@/theme/spacing';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
+
+type Props = { value: string; countryCode: string; onChange: (currency: string) => void };
+
+export default function CurrencyButton({ value, countryCode, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const title = t('composer.currency.title');
+  const suggestedCodes = removeDuplicates([getCountryCurrency(countryCode), ...COMMON_CURRENCIES]);
+  const otherCodes = CURRENCY_CODES.filter((code) => !suggestedCodes.includes(code));
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  function selectCurrency(currency: string): void {
+    onChange(currency);
+    setIsSheetVisible(false);
+  }
+
+  function renderChips(codes: string[]): ReactElement {
+    const options = codes.map((code) => ({ value: code, label: code }));
+    return <ChipGroup options={options} value={value} onChange={selectCurrency} />;
+  }
+
+  return (
+    <>
+      <AppPressable
+        accessibilityLabel={joinAccessibilityLabel(title, value)}
+        onPress={openSheet}
+        style={styles.button}
+      >
+        <AppText variant="subheadBold" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {value}
+        </AppText>
+        <AppIcon name="chevronDown" size={18} color="primary" />
+      </AppPressable>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={title}
+        detail={value}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {renderChips(suggestedCodes)}
+        <SectionLabel label={t('composer.currency.others')} style={styles.sectionLabel} />
+        {renderChips(otherCodes)}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
+  sectionLabel: { marginTop: spacing.lg, marginBottom: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ENGAGEMENTS, type PostCategory } from '@domain/catalog';
+import CatalogSelectField from '@/components/profiles/CatalogSelectField';
+import ChipGroup from '@/components/ui/ChipGroup';
+import SectionLabel from '@/components/ui/SectionLabel';
+import type { PostFormControl } from '@/hooks/composer/useDraftForm';
+import { spacing } from '@/theme/spacing';
+
+type Props = { control: PostFormControl; category: PostCategory };
+
+export default function SeekingFields({ control, category }: Props): ReactElement {
+  const { t } = useTranslation();
+  const instruments = useController({ control, name: 'instruments' }).field;
+  const genres = useController({ control, name: 'genres' }).field;
+  const engagement = useController({ control, name: 'engagement' }).field;
+  const instrumentsLabel =
+    category === 'seeking_band' ? t('composer.instrumentsPlayed') : t('composer.instrumentsNeeded');
+  const engagementOptions = ENGAGEMENTS.map((value) => ({
+    value,
+    label: t(`catalog.engagement.${value}`),
+  }));
+
+  return (
+    <>
+      <CatalogSelectField
+        catalog="instrument"
+        label={instrumentsLabel}
+        values={instruments.value}
+        onChange={instruments.onChange}
+      />
+      <CatalogSelectField catalog="genre" values={genres.value} onChange={genres.onChange} />
+      <View style={styles.engagement}>
+        <SectionLabel label={t('composer.engagement')} />
+        <ChipGroup
+          options={engagementOptions}
+          value={engagement.value}
+          onChange={(value) => engagement.onChange(value === engagement.value ? null : value)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ engagement: { gap: spacing.xs } });

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/contexts/ServicesContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { deleteDraft } from '@/services/drafts/draftMedia';
+import { getDraftKind, type PostDraft } from '@/services/drafts/postDraft';
+
+export function useConfirmDiscardDraft(): (draft: PostDraft, onDiscarded?: () => void) => void {
+  const { t } = useTranslation();
+  const services = useServices();
+  const confirm = useConfirmation();
+  return (draft, onDiscarded) => {
+    const kind = getDraftKind(draft);
+    confirm({
+      title: t(`composer.${kind}.discardTitle`),
+      message: t(`composer.${kind}.discardMessage`),
+      actionLabel: t('common.discard'),
+      onConfirm() {
+        deleteDraft(services, draft.id);
+        onDiscarded?.();
+      },
+    });
+  };
+}
