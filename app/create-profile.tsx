@@ -1,1 +1,1 @@
-export { default } from '@/screens/CreateProfileScreen';
+export { default } from '@/screens/profiles/CreateProfileScreen';

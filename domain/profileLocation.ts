@@ -29,3 +29,11 @@ export function resolvePublicLocation(
   if (precision === 'exact' && isBusinessType(fields.type)) return { point, precision };
   return { point: getApproximatePoint(point, profileId), precision: 'approximate' };
 }
+
+/** Without the exact location, a pin that never left the city's centre names only the city. */
+export function setLocationExact(location: LocationChoice, isExact: boolean): LocationChoice {
+  if (isExact) return { ...location, precision: 'exact' };
+  const { point, city } = location;
+  const isAtCityCenter = point.lat === city.lat && point.lng === city.lng;
+  return { ...location, precision: isAtCityCenter ? 'city' : 'approximate' };
+}

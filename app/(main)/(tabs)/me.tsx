@@ -1,1 +1,1 @@
-export { default } from '@/screens/MeScreen';
+export { default } from '@/screens/profiles/MeScreen';

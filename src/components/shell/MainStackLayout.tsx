@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { SearchAreaContext } from '@/contexts/SearchAreaContext';
 import { useOrphanedDraftCleanup } from '@/hooks/composer/useOrphanedDraftCleanup';
 import { useSearchAreaState } from '@/hooks/location/useSearchAreaState';
+import { useRecordActivity } from '@/hooks/profiles/useRecordActivity';
 
 /** Everything that needs an active profile. Detail screens are pushed over the tabs. */
 export default function MainStackLayout(): ReactElement {
   const searchArea = useSearchAreaState();
+  useRecordActivity();
   useOrphanedDraftCleanup();
   return (
     <SearchAreaContext value={searchArea}>

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import ProfileSwitcherSheet from '@/components/profiles/ProfileSwitcherSheet';
 import TabCapsule from '@/components/ui/TabCapsule';
 import type { TabItem } from '@/components/ui/TabCapsuleItem';
 import { useActiveProfile } from '@/contexts/SessionContext';
@@ -14,6 +15,11 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
   const activeProfile = useActiveProfile();
   const unreadCount = useUnreadCounts()[activeProfile.id];
   const requestCount = useNetwork().data?.receivedRequestIds.length;
+  const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
+  const switchAction = {
+    label: t('shell.switchProfile'),
+    onPress: () => setIsSwitcherVisible(true),
+  };
 
   function describeTab(name: TabName): Pick<TabItem, 'key' | 'label' | 'isSelected' | 'onPress'> {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -39,7 +45,15 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
       badgeCount: requestCount,
     },
     { ...describeTab('chats'), icon: 'chat', selectedIcon: 'chatFilled', badgeCount: unreadCount },
-    { ...describeTab('me'), profile: activeProfile },
+    { ...describeTab('me'), profile: activeProfile, longPressAction: switchAction },
   ];
-  return <TabCapsule items={items} />;
+  return (
+    <>
+      <TabCapsule items={items} />
+      <ProfileSwitcherSheet
+        isVisible={isSwitcherVisible}
+        onClose={() => setIsSwitcherVisible(false)}
+      />
+    </>
+  );
 }

@@ -9,16 +9,19 @@ type Props<TValues extends FieldValues, TOutput> = Omit<
 > & {
   control: Control<TValues, unknown, TOutput>;
   name: FieldPath<TValues>;
+  /** Called after the form has the new value, to update a field that depends on it. */
+  onValueChange?: (value: string, previousValue: string) => void;
 };
 
 /**
  * A TextField bound to react-hook-form. Focus it with the form's `setFocus(name)`. A validation
- * error takes precedence over `errorMessage`.
+ * error takes precedence over `errorMessage`. An error of type 'server' is already translated.
  */
 export default function FormTextField<TValues extends FieldValues, TOutput>({
   control,
   name,
   errorMessage,
+  onValueChange,
   ...fieldProps
 }: Props<TValues, TOutput>): ReactElement {
   const getValidationMessage = useValidationMessage();
@@ -26,13 +29,21 @@ export default function FormTextField<TValues extends FieldValues, TOutput>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const fieldErrorMessage =
+    error?.type === 'server' ? error.message : getValidationMessage(error?.message);
+
+  function changeValue(text: string): void {
+    onChange(text);
+    onValueChange?.(text, value);
+  }
+
   return (
     <TextField
       ref={ref}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={changeValue}
       onBlur={onBlur}
-      errorMessage={getValidationMessage(error?.message) ?? errorMessage}
+      errorMessage={fieldErrorMessage ?? errorMessage}
       {...fieldProps}
     />
   );

@@ -1,1 +1,64 @@
-export const enProfiles = {};
+export const enProfiles = {
+  activity: { week: 'Active this week', month: 'Active this month' },
+  message: 'Message',
+  edit: 'Edit profile',
+  share: 'Share profile',
+  switchTo: 'Switch to this profile',
+  listen: 'Listen',
+  availability: 'Availability',
+  freeDays: 'Free days',
+  substitute: 'Available as a substitute',
+  visit: 'Visit',
+  openingHours: 'Opening hours',
+  directions: 'Directions',
+  posts: 'Posts',
+  postCount_one: '{{count}} post',
+  postCount_other: '{{count}} posts',
+  noPosts: 'No active posts right now.',
+  notFoundMessage: 'It may have been deleted, or the link may be wrong.',
+  openMap: 'Open the map',
+  visibility: {
+    moderatedTitle: 'Hidden by a moderator',
+    moderatedMessage: 'Only you can see this profile and its posts.',
+    offMapTitle: 'Hidden from the map',
+    offMapMessage: 'Others see only your city. Change this in Edit profile.',
+  },
+  switcher: {
+    title: 'Your profiles',
+    usage: '{{profileCount}} of {{maxCount}}',
+    add: 'Add profile',
+    unread_one: '{{count}} unread message',
+    unread_other: '{{count}} unread messages',
+    switched: 'Switched to {{name}}',
+  },
+  deletion: {
+    action: 'Delete profile',
+    title: 'Delete {{name}}?',
+    message:
+      "Its posts, photos and connections are removed for good. Messages it sent stay, under “Deleted profile”. This can't be undone.",
+    done: '{{name}} was deleted',
+  },
+  me: {
+    view: 'View profile',
+    settings: 'Settings',
+    moderation: 'Moderation',
+    moderationHint: 'Review open reports',
+    segments: { active: 'Active', expired: 'Expired', drafts: 'Drafts', interested: 'Interested' },
+    createPost: 'Create a post',
+    openFeed: 'Browse the feed',
+    empty: {
+      active: {
+        title: 'No active posts',
+        message: 'Tell the people nearby what you need or offer.',
+      },
+      expired: {
+        title: 'No expired posts',
+        message: 'When a post runs out it waits here, ready to renew.',
+      },
+      interested: {
+        title: 'Nothing marked yet',
+        message: 'Tap Interested on a post to keep it here.',
+      },
+    },
+  },
+};

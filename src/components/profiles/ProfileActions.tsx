@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Profile } from '@domain/profile';
+import ConnectButton from '@/components/network/ConnectButton';
+import Button from '@/components/ui/Button';
+import ButtonRow from '@/components/ui/ButtonRow';
+import { showToast } from '@/components/ui/toast';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
+import EditProfileButton from './EditProfileButton';
+
+/** The server refuses a connection or a chat within one account, so own profiles offer neither. */
+export default function ProfileActions({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useAccountData();
+  const activeProfileId = useActiveProfile().id;
+  const switchProfile = useSwitchProfile();
+
+  function activateProfile(): void {
+    switchProfile(profile.id);
+    showToast(t('profiles.switcher.switched', { name: profile.name }));
+  }
+
+  if (profile.id === activeProfileId) return <EditProfileButton />;
+  if (account.profileIds.includes(profile.id)) {
+    return (
+      <Button
+        variant="secondary"
+        icon="switchProfile"
+        label={t('profiles.switchTo')}
+        onPress={activateProfile}
+      />
+    );
+  }
+  return (
+    <ButtonRow>
+      <ConnectButton profileId={profile.id} />
+      <Button
+        variant="secondary"
+        icon="chat"
+        label={t('profiles.message')}
+        isDisabled={account.status === 'suspended'}
+        onPress={() => router.push(`/chat/${profile.id}`)}
+      />
+    </ButtonRow>
+  );
+}

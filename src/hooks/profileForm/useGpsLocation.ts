@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import type { City } from '@domain/city';
+import type { Coordinates } from '@domain/geo/coordinates';
+import { useServices } from '@/contexts/ServicesContext';
+import { useRequestLocationPermission } from '@/hooks/location/useRequestLocationPermission';
+import { findCityAt } from '@/utils/cities';
+
+type GpsFix = { point: Coordinates; city: City };
+type GpsFailure = 'denied' | 'timedOut' | 'noCity';
+type GpsResult = { fix?: GpsFix; failure?: GpsFailure };
+
+type GpsLocation = {
+  isLocating: boolean;
+  failure: GpsFailure | undefined;
+  requestFix: (onFix: (fix: GpsFix) => void) => void;
+  /** Clears `failure`, and drops the result of a request that is still pending. */
+  resetRequest: () => void;
+};
+
+export function useGpsLocation(): GpsLocation {
+  const { location } = useServices();
+  const requestPermission = useRequestLocationPermission();
+  const { data, isPending, mutate, reset } = useMutation({
+    async mutationFn(): Promise<GpsResult> {
+      if (!(await requestPermission())) return { failure: 'denied' };
+      const point = await location.getPosition();
+      if (!point) return { failure: 'timedOut' };
+      const city = findCityAt(point);
+      return city ? { fix: { point, city } } : { failure: 'noCity' };
+    },
+    // The exact position must not outlive the form.
+    gcTime: 0,
+  });
+
+  return {
+    isLocating: isPending,
+    failure: data?.failure,
+    requestFix: (onFix) => mutate(undefined, { onSuccess: ({ fix }) => fix && onFix(fix) }),
+    resetRequest: reset,
+  };
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+import { useForm, useFormState, type DefaultValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { findRefusedProfileField } from '@domain/profileFormValues';
+import { profileFieldsSchema, type ProfileFormValues } from '@domain/profileSchema';
+import { useSession } from '@/contexts/SessionContext';
+import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useErrorMessage } from '@/i18n/errorMessages';
+import { playSuccessHaptic } from '@/utils/haptics';
+import { useSaveProfile } from './useSaveProfile';
+
+export type ProfileFormOptions = {
+  profileId: string;
+  isNewProfile: boolean;
+  defaultValues: DefaultValues<ProfileFormValues>;
+};
+
+type ProfileForm = {
+  form: UseFormReturn<ProfileFormValues>;
+  isSaving: boolean;
+  /** Why the last save failed, when the cause is not one field. */
+  saveErrorMessage: string | undefined;
+  submitForm: () => void;
+};
+
+function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmAction = useConfirmation();
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    confirmAction({
+      title: t('profileForm.discardTitle'),
+      message: t('profileForm.discardMessage'),
+      actionLabel: t('common.discard'),
+      onConfirm: () => navigation.dispatch(data.action),
+    }),
+  );
+}
+
+/** `onFieldErrors` receives the fields that the schema or the server refused in a submission. */
+export function useProfileForm(
+  { profileId, isNewProfile, defaultValues }: ProfileFormOptions,
+  onFieldErrors: (fieldNames: string[]) => void,
+): ProfileForm {
+  const session = useSession();
+  const switchProfile = useSwitchProfile();
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending, isSuccess } = useSaveProfile(profileId, isNewProfile);
+  const form = useForm<ProfileFormValues>({
+    defaultValues,
+    resolver: zodResolver(profileFieldsSchema, undefined, { raw: true }),
+    mode: 'onTouched',
+    shouldFocusError: false,
+  });
+  const { isDirty, errors } = useFormState({ control: form.control });
+  useDiscardConfirmation(isDirty && !isSuccess);
+
+  // A new profile becomes active only when the account listener has delivered it.
+  const isSavedProfileActive =
+    isSuccess && session.status === 'ready' && session.activeProfile.id === profileId;
+  useEffect(() => {
+    if (isSavedProfileActive) router.dismissTo('/map');
+  }, [isSavedProfileActive]);
+
+  function saveValues(values: ProfileFormValues): void {
+    mutate(values, {
+      onSuccess() {
+        playSuccessHaptic();
+        switchProfile(profileId);
+      },
+      onError(error) {
+        const fieldName = findRefusedProfileField(error, values);
+        form.setError(fieldName ?? 'root', { type: 'server', message: getErrorMessage(error) });
+        if (fieldName) onFieldErrors([fieldName]);
+      },
+    });
+  }
+
+  function submitForm(): void {
+    Keyboard.dismiss();
+    void form.handleSubmit(saveValues, (fieldErrors) => onFieldErrors(Object.keys(fieldErrors)))();
+  }
+
+  return {
+    form,
+    isSaving: isPending || isSuccess,
+    saveErrorMessage: errors.root?.message,
+    submitForm,
+  };
+}

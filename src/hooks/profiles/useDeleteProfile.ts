@@ -1,0 +1,37 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { ProfileSummary } from '@domain/profile';
+import { showToast } from '@/components/ui/toast';
+import { useServices } from '@/contexts/ServicesContext';
+import { invalidatePostLists } from '@/hooks/posts/postQueries';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { getProfileQueryOptions } from './profileQueries';
+
+type ProfileDeletion = { isDeleting: boolean; confirmDeletion: (profile: ProfileSummary) => void };
+
+/** Afterwards the session selects another profile, or returns to Create Profile. */
+export function useDeleteProfile(): ProfileDeletion {
+  const { t } = useTranslation();
+  const { api, firestore } = useServices();
+  const queryClient = useQueryClient();
+  const confirmAction = useConfirmation();
+  const { mutate, isPending } = useMutation({
+    mutationFn: ({ id }: ProfileSummary) => api.deleteProfile({ profileId: id }),
+    onSuccess(_result, { id, name }) {
+      queryClient.setQueryData(getProfileQueryOptions(firestore, id).queryKey, null);
+      invalidatePostLists(queryClient);
+      showToast(t('profiles.deletion.done', { name }));
+    },
+  });
+
+  return {
+    isDeleting: isPending,
+    confirmDeletion: (profile) =>
+      confirmAction({
+        title: t('profiles.deletion.title', { name: profile.name }),
+        message: t('profiles.deletion.message'),
+        actionLabel: t('common.delete'),
+        onConfirm: () => mutate(profile),
+      }),
+  };
+}
