@@ -11,6 +11,7 @@ import { startCrashReporting } from '@/services/native/crashReporting';
 import { createDeviceServices } from '@/services/native/deviceServices';
 import { readFileBytes } from '@/services/native/documentFileStore';
 import { createMmkvAuthPersistence } from '@/services/native/mmkvStorage';
+import { productionPushService } from '@/services/pushService';
 import type { ReleaseSettings } from '@/services/releaseSettings';
 import type { Services } from '@/services/services';
 
@@ -35,6 +36,7 @@ const services: Services = {
     auth: backend.auth,
     readBytes: readFileBytes,
   }),
+  push: productionPushService,
   reportError,
 };
 

@@ -8,6 +8,7 @@ import { createMmkvAuthPersistence } from '@/services/native/mmkvStorage';
 import type { Services } from '@/services/services';
 import { DEFAULT_PORTS, getPorts } from './emulatorConfig';
 import { createDevFirebaseApp, createEmulatorServices } from './emulatorServices';
+import { createFakePushService } from './fakes/fakePushService';
 import { createLocalMediaStore } from './fakes/localMediaStore';
 
 // The emulators run on Metro's host, with the same port offset.
@@ -21,6 +22,7 @@ const services: Services = {
   ...createEmulatorServices(createDevFirebaseApp(), createMmkvAuthPersistence(), address),
   ...createDeviceServices(),
   mediaStore: createLocalMediaStore(),
+  push: createFakePushService(`dev-${Constants.deviceName}`),
   reportError: console.error,
 };
 

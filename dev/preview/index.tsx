@@ -13,11 +13,13 @@ import {
   getPorts,
 } from '../emulatorConfig';
 import { createDevFirebaseApp, createEmulatorServices } from '../emulatorServices';
+import { createFakePushService } from '../fakes/fakePushService';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLoginName } from '../testLogins';
 import PreviewMapView from './map/PreviewMapView';
 import { openPreviewUrl } from './openPreviewUrl';
 import { blobFiles } from './blobFiles';
 import PreviewDateTimePicker from './PreviewDateTimePicker';
+import { createPreviewAlerts } from './previewAlerts';
 import { previewDialogs } from './previewDialogs';
 import { createPreviewFileStore, fetchBytes } from './previewFileStore';
 import { createPreviewLocation } from './previewLocation';
@@ -34,6 +36,7 @@ const services: Services = {
   fileStore: createPreviewFileStore(getDevServerUrl(address)),
   location: createPreviewLocation(searchParams.get('location')),
   dialogs: previewDialogs,
+  alerts: createPreviewAlerts(searchParams.get('alerts')),
   photos: createPhotoService(blobFiles),
   DateTimePicker: PreviewDateTimePicker,
   MapView: PreviewMapView,
@@ -44,6 +47,7 @@ const services: Services = {
     auth: backend.auth,
     readBytes: fetchBytes,
   }),
+  push: createFakePushService('preview'),
   reportError: console.error,
 };
 

@@ -1,7 +1,7 @@
 import type { AlertButton } from 'react-native';
 import type { SystemDialogs } from '@/services/services';
 
-function createTextElement(tagName: string, text = ''): HTMLElement {
+export function createTextElement(tagName: string, text = ''): HTMLElement {
   return Object.assign(document.createElement(tagName), { textContent: text });
 }
 

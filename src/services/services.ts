@@ -3,12 +3,14 @@ import type { ComponentType } from 'react';
 import type { AlertButton } from 'react-native';
 import type { Api } from '@domain/callables';
 import type { Coordinates } from '@domain/geo/coordinates';
+import type { AlertService } from './alertService';
 import type { AuthService } from './authService';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocalStore } from './localStore';
 import type { PhotoService } from './photoService';
 import type { MapViewProps } from './mapView';
 import type { OpenUrl } from './openUrl';
+import type { PushService } from './pushService';
 import type { VideoPlayerProps } from './videoPlayer';
 
 export type AppConfig = { webUrl: string; operatorName: string; supportEmail: string };
@@ -50,6 +52,7 @@ export type DeviceServices = {
   fileStore: FileStore;
   location: LocationService;
   dialogs: SystemDialogs;
+  alerts: AlertService;
   photos: PhotoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
@@ -62,5 +65,6 @@ export type Services = BackendServices &
   DeviceServices & {
     config: AppConfig;
     mediaStore: MediaStore;
+    push: PushService;
     reportError: (error: unknown) => void;
   };

@@ -4,6 +4,17 @@ function createDeviceState() {
     mmkvStores: {},
     /** What the user chooses in the photo picker: options of writeTestImage. Empty is Cancel. */
     selectedPhotos: [],
+    alerts: {
+      isGranted: false,
+      willGrant: true,
+      promptCount: 0,
+      channelIds: new Set(),
+      visible: [],
+      /** Every displayed alert, including those since replaced or cancelled. */
+      history: [],
+      initialNotification: null,
+      eventHandlers: {},
+    },
     isConnected: true,
     netInfoListeners: new Set(),
     location: { isGranted: false, canAskAgain: true, willGrant: true, position: null },

@@ -4,6 +4,7 @@ import { PROFILE_TYPES } from '@domain/catalog';
 import { resetDevice } from './device';
 
 jest.mock('@legendapp/list/react-native', () => require('./mocks/legendList'));
+jest.mock('@notifee/react-native', () => require('./mocks/notifee'));
 jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));
 jest.mock('@react-native-community/netinfo', () => require('./mocks/netInfo'));
 jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));

@@ -9,6 +9,7 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { createDeviceServices } from '@/services/native/deviceServices';
 import { createMmkvAuthPersistence } from '@/services/native/mmkvStorage';
 import { createDevFirebaseApp, createEmulatorServices } from '@dev/emulatorServices';
+import { createFakePushService } from '@dev/fakes/fakePushService';
 import { createLocalMediaStore } from '@dev/fakes/localMediaStore';
 import { emulatorAddress } from '@test/support/emulator';
 import { installDeviceNetwork } from './network';
@@ -27,6 +28,7 @@ export async function renderApp({ url = '/', account, overrides } = {}) {
     ...createEmulatorServices(firebaseApp, createMmkvAuthPersistence(), emulatorAddress),
     ...createDeviceServices(),
     mediaStore: createLocalMediaStore(),
+    push: createFakePushService(null),
     reportError: (error) => reportedErrors.push(error),
     ...overrides,
   };

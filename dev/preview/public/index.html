@@ -72,6 +72,27 @@
       dialog button.destructive {
         color: light-dark(#d70015, #ff6961);
       }
+      .alert-banner {
+        position: fixed;
+        inset: 52px 8px auto;
+        display: grid;
+        gap: 2px;
+        width: min(100% - 16px, 420px);
+        margin: auto;
+        padding: 12px 16px;
+        border: 0;
+        border-radius: 22px;
+        background: light-dark(#fff, #2c2c2e);
+        color: light-dark(#000, #fff);
+        box-shadow: 0 8px 32px #0004;
+        font: 15px system-ui;
+        text-align: left;
+      }
+      .alert-banner * {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
     </style>
   </head>
   <body>

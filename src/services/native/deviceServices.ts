@@ -7,6 +7,7 @@ import { deviceLocation } from './deviceLocation';
 import { createDocumentFileStore } from './documentFileStore';
 import { createMmkvStorage } from './mmkvStorage';
 import NativeMapView from './NativeMapView';
+import { createNotifeeAlerts } from './notifeeAlerts';
 import SystemDateTimePicker from './SystemDateTimePicker';
 import { systemDialogs } from './systemDialogs';
 import YouTubePlayer from './YouTubePlayer';
@@ -17,6 +18,7 @@ export function createDeviceServices(): DeviceServices {
     fileStore: createDocumentFileStore('drafts'),
     location: deviceLocation,
     dialogs: systemDialogs,
+    alerts: createNotifeeAlerts(),
     photos: createPhotoService(cacheFiles),
     DateTimePicker: SystemDateTimePicker,
     MapView: NativeMapView,
