@@ -14,7 +14,7 @@ import type { PhotoAddition } from '@/hooks/composer/useAddPhotos';
 import { useDraftProperty } from '@/hooks/composer/useDraftProperty';
 import { usePhotoActions } from '@/hooks/composer/usePhotoActions';
 import { getDraftPhotoUri } from '@/services/drafts/draftMedia';
-import type { DraftPhoto } from '@/services/drafts/postDraft';
+import type { DraftPhoto, PostDraft } from '@/services/drafts/postDraft';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
@@ -24,16 +24,16 @@ import PhotoTile from './PhotoTile';
 /** Four tiles fit in a row from a screen width of 360. */
 const TILE_SIZE = 76;
 
-type Props = { draftId: string; addition: PhotoAddition; isPublishing: boolean };
+type Props = { draft: PostDraft; addition: PhotoAddition; isPublishing: boolean };
 
-export default function PhotosField({ draftId, addition, isPublishing }: Props): ReactElement {
+export default function PhotosField({ draft, addition, isPublishing }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useThemeColors();
   const { fileStore } = useServices();
-  const photos = useDraftProperty(draftId, 'photos') ?? [];
-  const isUnsent = useDraftProperty(draftId, 'isUnsent');
-  const getPhotoActions = usePhotoActions(draftId, photos);
+  const photos = useDraftProperty(draft.id, 'photos') ?? draft.photos;
+  const isUnsent = useDraftProperty(draft.id, 'isUnsent');
+  const getPhotoActions = usePhotoActions(draft, photos);
   const [menu, setMenu] = useState({ photoIndex: 0, isVisible: false });
   const menuPhoto = photos[menu.photoIndex];
   const notice = addition.notices.join(' ');

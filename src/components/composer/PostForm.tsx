@@ -30,6 +30,7 @@ import PostTextFields from './PostTextFields';
 import PriceFields from './PriceFields';
 import PublishFooter from './PublishFooter';
 import SeekingFields from './SeekingFields';
+import WhatsAppSwitch from './WhatsAppSwitch';
 
 type Props = {
   /** The draft as it was when the composer opened. It is stored with its first change. */
@@ -90,7 +91,7 @@ export default function PostForm({ initialDraft, author, notice }: Props): React
           <PostTextFields form={form} category={category} publishError={error} />
         </View>
         <View ref={(view) => registerSection('photos', view)}>
-          <PhotosField draftId={draftId} addition={photoAddition} isPublishing={isLocked} />
+          <PhotosField draft={initialDraft} addition={photoAddition} isPublishing={isLocked} />
         </View>
         {isSeekingCategory(category) && <SeekingFields control={control} category={category} />}
         {hasEventDate(category) && (
@@ -106,6 +107,7 @@ export default function PostForm({ initialDraft, author, notice }: Props): React
         <View ref={(view) => registerSection('videos', view)}>
           <YouTubeLinksField control={control} name="youtubeLinks" />
         </View>
+        <WhatsAppSwitch control={control} profileId={author.id} />
         {isSaved && (
           <Button
             variant="destructive"

@@ -19,7 +19,7 @@ export default function PublishFooter({
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const canWrite = useCanWrite();
-  const photos = useDraftProperty(draft.id, 'photos') ?? [];
+  const photos = useDraftProperty(draft.id, 'photos') ?? draft.photos;
   const isUnsent = useDraftProperty(draft.id, 'isUnsent');
   const { isPublishing, isPublished, error } = useDraftPublication(draft.id);
   const kind = getDraftKind(draft);

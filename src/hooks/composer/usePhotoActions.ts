@@ -3,26 +3,32 @@ import { AccessibilityInfo } from 'react-native';
 import type { MenuAction } from '@/components/ui/ActionMenuSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { removeDraftPhoto } from '@/services/drafts/draftMedia';
-import { updateDraftPhotos } from '@/services/drafts/draftStorage';
-import type { DraftPhoto } from '@/services/drafts/postDraft';
+import { saveDraft, updateDraftPhotos } from '@/services/drafts/draftStorage';
+import type { DraftPhoto, PostDraft } from '@/services/drafts/postDraft';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 /** Returns a function that lists the moves that apply to one of `photos`, and its removal. */
 export function usePhotoActions(
-  draftId: string,
+  initialDraft: PostDraft,
   photos: DraftPhoto[],
 ): (photo: DraftPhoto) => MenuAction[] {
   const { t } = useTranslation();
   const services = useServices();
 
   function movePhoto(photo: DraftPhoto, targetIndex: number): void {
-    updateDraftPhotos(services.localStore, draftId, (currentPhotos) =>
+    const draft = saveDraft(services.localStore, initialDraft);
+    updateDraftPhotos(services.localStore, draft.id, (currentPhotos) =>
       currentPhotos.filter(({ id }) => id !== photo.id).toSpliced(targetIndex, 0, photo),
     );
     playSelectionHaptic();
     AccessibilityInfo.announceForAccessibility(
       t('composer.photos.moved', { position: targetIndex + 1 }),
     );
+  }
+
+  function removePhoto(photo: DraftPhoto): void {
+    const draft = saveDraft(services.localStore, initialDraft);
+    removeDraftPhoto(services, draft, photo);
   }
 
   return (photo) => {
@@ -44,7 +50,7 @@ export function usePhotoActions(
         label: t('composer.photos.remove'),
         icon: 'delete',
         isDestructive: true,
-        onPress: () => removeDraftPhoto(services, draftId, photo),
+        onPress: () => removePhoto(photo),
       },
     ];
   };

@@ -4,7 +4,7 @@ import type { PostMedia } from '@domain/postSchema';
 import { generateDocumentId } from '@/database/firestoreReads';
 import type { FileStore, Services } from '../services';
 import { deleteDraftRecord, findDraft, updateDraftPhotos } from './draftStorage';
-import type { DraftPhoto } from './postDraft';
+import type { DraftPhoto, PostDraft } from './postDraft';
 
 export function getPostMediaUrls({ photos, thumbnailUrl }: PostMedia): string[] {
   return thumbnailUrl === null ? photos : [...photos, thumbnailUrl];
@@ -54,10 +54,10 @@ export async function addDraftPhoto(
 }
 
 /** A photo that the edited post shows stays uploaded until the edit is saved. */
-export function removeDraftPhoto(services: Services, draftId: string, photo: DraftPhoto): void {
+export function removeDraftPhoto(services: Services, draft: PostDraft, photo: DraftPhoto): void {
   const { localStore } = services;
-  const usedUrls = findDraft(localStore, draftId)?.editedPost?.mediaUrls ?? [];
-  updateDraftPhotos(localStore, draftId, (photos) => photos.filter(({ id }) => id !== photo.id));
+  const usedUrls = draft.editedPost?.mediaUrls ?? [];
+  updateDraftPhotos(localStore, draft.id, (photos) => photos.filter(({ id }) => id !== photo.id));
   removeLocalFile(services, photo);
   removeUploads(services, getUploadUrls([photo]), usedUrls);
 }
