@@ -1,1 +1,1 @@
-export { default } from '@/screens/AcceptTermsScreen';
+export { default } from '@/screens/auth/AcceptTermsScreen';

@@ -16,3 +16,8 @@ export type SharedItemType = 'post' | 'profile';
 export function buildShareUrl(webUrl: string, type: SharedItemType, id: string): string {
   return `${webUrl}/${type}/${id}`;
 }
+
+/** The route of the post or profile that an app link names, or null for any other link. */
+export function findSharedItemPath(url: string): string | null {
+  return /\/(post|profile)\/[A-Za-z0-9]{20}\b/.exec(url)?.[0] ?? null;
+}

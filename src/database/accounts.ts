@@ -17,6 +17,7 @@ export function subscribeToAccountData(
 ): Unsubscribe {
   const documents = new Map<string, unknown>();
   const subscriptions = new Map<string, Unsubscribe>();
+  let hasSeenAccount = false;
 
   /** Listens to the document from the first call on. Undefined until it has loaded. */
   function watchDocument<T>(path: string, handleError = onError): T | null | undefined {
@@ -39,8 +40,13 @@ export function subscribeToAccountData(
 
   function emitIfComplete(): void {
     const account = watchDocument<Account>(`accounts/${accountId}`, handleAccountError);
-    if (account === null) onData(null);
-    if (!account) return;
+    if (account === undefined) return;
+    if (account === null) {
+      if (hasSeenAccount) onError(new AppError('ACCOUNT_NOT_FOUND', 'The account was deleted'));
+      else onData(null);
+      return;
+    }
+    hasSeenAccount = true;
 
     const blockList = watchDocument<BlockList>(`blockLists/${accountId}`);
     const profiles = account.profileIds.map((id) => watchDocument<Profile>(`profiles/${id}`));

@@ -3,7 +3,7 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/pt.js';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Language } from '@domain/catalog';
@@ -16,15 +16,15 @@ declare module 'i18next' {
   }
 }
 
-export function getDeviceLanguage(): Language {
-  return getLocales()[0].languageCode === 'pt' ? 'pt-BR' : 'en';
+export function getLocaleLanguage(locale: Locale): Language {
+  return locale.languageCode === 'pt' ? 'pt-BR' : 'en';
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en: { translation: enTranslation }, 'pt-BR': { translation: ptBrTranslation } },
-  lng: getDeviceLanguage(),
+  lng: getLocaleLanguage(getLocales()[0]),
   fallbackLng: 'en',
   initAsync: false,
   // Text components render no HTML, so escaping would show entities such as &amp; in names.

@@ -3,7 +3,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
 import { SessionContext } from '@/contexts/SessionContext';
+import { usePendingSharedLink } from '@/hooks/session/usePendingSharedLink';
 import { useSessionState } from '@/hooks/session/useSessionState';
+import { useLanguageSync } from '@/hooks/settings/useLanguage';
 import AccountLoadingView from './AccountLoadingView';
 import StatusBanners from './StatusBanners';
 
@@ -11,6 +13,8 @@ import StatusBanners from './StatusBanners';
 export default function SessionNavigator(): ReactElement {
   const session = useSessionState();
   const { status } = session;
+  useLanguageSync('account' in session ? session.account : null);
+  usePendingSharedLink(status);
 
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
@@ -33,6 +37,9 @@ export default function SessionNavigator(): ReactElement {
           </Stack.Protected>
           <Stack.Protected guard={status === 'signedOut'}>
             <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+          <Stack.Protected guard={'account' in session}>
+            <Stack.Screen name="delete-account" />
           </Stack.Protected>
         </Stack>
       </ScreenBannerContext>

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { getErrorCode } from '@domain/errors';
+import { useEffect, useEffectEvent } from 'react';
+import { getErrorCode, type ErrorCode } from '@domain/errors';
 import type { Profile } from '@domain/profile';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Session } from '@/contexts/SessionContext';
@@ -7,6 +7,7 @@ import { subscribeToAccountData, type AccountData } from '@/database/accounts';
 import { useConnectivityMonitor } from '@/hooks/connectivity/useConnectivityMonitor';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useLocalValue } from '@/hooks/storage/useLocalValue';
+import { useSignOut } from './useSignOut';
 import { activeProfileIdEntry } from './useSwitchProfile';
 import { useUserId } from './useUserId';
 
@@ -27,9 +28,19 @@ function useDeviceActiveProfile(data: AccountData | null | undefined): Profile |
   return activeProfile;
 }
 
+/** A revoked session keeps the drafts for the next sign-in. A deleted account keeps nothing. */
+function useSignOutWhenSessionEnds(accountErrorCode: ErrorCode): void {
+  const { auth } = useServices();
+  const signOutAndClearData = useEffectEvent(useSignOut());
+  useEffect(() => {
+    if (accountErrorCode === 'SESSION_REVOKED') void auth.signOut();
+    if (accountErrorCode === 'ACCOUNT_NOT_FOUND') void signOutAndClearData();
+  }, [auth, accountErrorCode]);
+}
+
 /** Computes the value of SessionContext. Mount it once. */
 export function useSessionState(): Session {
-  const { auth, firestore } = useServices();
+  const { firestore } = useServices();
   const userId = useUserId();
   const { data, error, retry } = useLiveQuery<AccountData | null>({
     queryKey: ['account', userId ?? null],
@@ -38,11 +49,7 @@ export function useSessionState(): Session {
   });
   const activeProfile = useDeviceActiveProfile(data);
   useConnectivityMonitor(userId ?? null);
-
-  const isRevoked = getErrorCode(error) === 'SESSION_REVOKED';
-  useEffect(() => {
-    if (isRevoked) void auth.signOut();
-  }, [auth, isRevoked]);
+  useSignOutWhenSessionEnds(getErrorCode(error));
 
   if (userId === null) return { status: 'signedOut' };
   if (data === undefined) return error ? { status: 'failed', retry } : { status: 'loading' };

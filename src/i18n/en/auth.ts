@@ -1,1 +1,40 @@
-export const enAuth = {};
+export const enAuth = {
+  welcome: {
+    title: 'Your music scene, on one map',
+    message: 'Find musicians, bands, studios and venues near you. Post, connect and chat for free.',
+  },
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters',
+  createAccount: 'Create account',
+  signIn: 'Sign in',
+  signInTitle: 'Welcome back',
+  signInSubtitle: "Sign in to see who's around.",
+  signUpTitle: 'Join Earshot',
+  signUpSubtitle: 'Other people never see your e-mail.',
+  haveAccount: 'I already have an account',
+  forgotPassword: 'Forgot password?',
+  useLink: 'E-mail me a sign-in link',
+  sendLink: 'Send link',
+  checkEmail: 'Check your e-mail',
+  reset: {
+    title: 'Reset password',
+    subtitle: "We'll e-mail you a link to choose a new one.",
+    sent: 'If {{email}} has an account, a link to choose a new password is on its way.',
+    backToSignIn: 'Back to sign in',
+  },
+  link: {
+    title: 'Get a sign-in link',
+    subtitle: "No password needed. If you're new, the link creates your account.",
+    sent: 'We sent a link and a code to {{email}}. Open the link on this phone, or enter the code.',
+    confirmTitle: 'Almost there',
+    confirmSubtitle: 'You are signing in as {{email}}.',
+    code: 'Code',
+    codeHint: 'It works once, for {{minutes}} minutes.',
+    resend: 'Send a new code',
+    resent: 'New code sent. Only the newest one works.',
+    passwordRemovedTitle: 'Your old password no longer works',
+    passwordRemovedMessage:
+      'This e-mail had never been verified, so we removed its password and signed out other devices. You can set a new password in Settings.',
+  },
+};

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { passwordFormSchema } from '@domain/credentialSchemas';
+import { CURRENT_PASSWORD_FIELD_PROPS } from '@/components/auth/credentialFieldProps';
+import CredentialFormScreen from '@/components/auth/CredentialFormScreen';
+import Button from '@/components/ui/Button';
+import FormTextField from '@/components/ui/FormTextField';
+import { useServices } from '@/contexts/ServicesContext';
+import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
+
+type Props = { onConfirmed: () => Promise<void> };
+
+/** The last step of deleting an account whose sign-in is not recent. */
+export default function ConfirmIdentityForm({ onConfirmed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const form = useCredentialForm(passwordFormSchema, { password: '' }, async ({ password }) => {
+    await auth.confirmPassword(password);
+    await onConfirmed();
+  });
+
+  return (
+    <CredentialFormScreen
+      form={form}
+      title={t('settings.deletion.identityTitle')}
+      subtitle={t('settings.deletion.identitySubtitle')}
+      submitLabel={t('settings.deletion.action')}
+    >
+      <FormTextField
+        {...CURRENT_PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        hint={t('settings.deletion.noPasswordHint')}
+        autoFocus
+        enterKeyHint="done"
+      />
+      <Button
+        variant="text"
+        label={t('settings.deletion.signInAgain')}
+        onPress={() => void auth.signOut()}
+      />
+    </CredentialFormScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import { getLegalDocument, type LegalDocument, type LegalDocumentId } from '@domain/legal';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLanguage } from './useLanguage';
+
+export function useLegalDocument(id: LegalDocumentId): LegalDocument {
+  return getLegalDocument(id, useLanguage(), useServices().config);
+}
