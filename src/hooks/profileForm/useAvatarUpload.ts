@@ -31,6 +31,7 @@ export function useAvatarUpload(onUploaded: (url: string) => void): AvatarUpload
       onUploaded(url);
       photos.removeTemporaryFile(pickedUri);
     },
+    meta: { isErrorShownInline: true },
   });
   const pick = useMutation({
     mutationFn: () => photos.pickSquarePhoto(),
