@@ -5,6 +5,7 @@ import { removeDuplicates } from '@domain/arrays';
 import { splitTextSegments } from '@domain/textSegments';
 import ActionMenuSheet, { type MenuAction } from '@/components/ui/ActionMenuSheet';
 import { showToast } from '@/components/ui/toast';
+import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { MessageRowData } from './messageRows';
 
@@ -29,6 +30,7 @@ export default function MessageMenu({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const { buildReportAction } = useSafetyActions();
 
   async function copyText(): Promise<void> {
     await setStringAsync(row.text);
@@ -41,6 +43,7 @@ export default function MessageMenu({
     const label = t('chat.openLink', { link: url });
     actions.push({ label, icon: 'externalLink', onPress: () => openLink(url) });
   }
+  if (!row.isOwn) actions.push(buildReportAction({ type: 'message', id: row.id, conversationId }));
   if (row.status === 'failed') {
     const label = t('common.discard');
     actions.push({ label, icon: 'delete', isDestructive: true, onPress: () => onDiscard(row.id) });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@domain/chat';
 import ConversationRow from '@/components/chat/ConversationRow';
+import NotificationBell from '@/components/notifications/NotificationBell';
 import ProfileRowsSkeleton from '@/components/skeletons/ProfileRowsSkeleton';
 import EmptyView from '@/components/ui/EmptyView';
 import ListScreen from '@/components/ui/ListScreen';
@@ -33,6 +34,7 @@ export default function ChatListScreen(): ReactElement {
       isTabScreen
       title={t('shell.tabs.chats')}
       subtitle={subtitle}
+      headerActions={<NotificationBell />}
       list={conversations}
       getItemKey={({ id }) => id}
       renderItem={renderRow}
