@@ -1,14 +1,10 @@
 import {
   collection,
-  documentId,
   limit,
-  orderBy,
   query,
-  startAfter,
   Timestamp,
   where,
   type Firestore,
-  type OrderByDirection,
   type QueryConstraint,
 } from 'firebase/firestore';
 import { NEWEST_FIRST, type SortKey } from '@domain/feed/feedOrder';
@@ -27,20 +23,11 @@ import {
 import { FEED_PAGE_SIZE } from '@domain/limits';
 import type { Interest, Post } from '@domain/post';
 import { fetchDocuments } from './firestoreReads';
+import { buildOrderConstraints } from './orderConstraints';
 import { fetchPost } from './posts';
 
 /** A filled post, a past event and a post that the expiry job has yet to reach are all 'active'. */
 const INACTIVE_POST_STATUSES = ['active', 'expired', 'hidden'] as const;
-
-function buildOrderConstraints(
-  timeField: 'createdAt' | 'eventAt',
-  direction: OrderByDirection,
-  lastReadKey: SortKey | null,
-): QueryConstraint[] {
-  const ordering = [orderBy(timeField, direction), orderBy(documentId(), direction)];
-  if (!lastReadKey) return ordering;
-  return [...ordering, startAfter(Timestamp.fromMillis(lastReadKey.time), lastReadKey.id)];
-}
 
 function createPostSource(firestore: Firestore, postQuery: PostQuery): FeedSource<Post> {
   const { scopeField, scopeValues, status, category, eventsAfter } = postQuery;

@@ -20,6 +20,8 @@ export interface AuthService {
   /** Reports the uid, or null while signed out. The first report can wait for the network. */
   subscribeToUserId(listener: (userId: string | null) => void): () => void;
   getIdToken(): Promise<string>;
+  /** Refreshes a token that was issued before the account became a moderator. */
+  ensureModeratorClaim(): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signInWithToken(customToken: string): Promise<void>;
   signUp(email: string, password: string): Promise<void>;
@@ -31,6 +33,11 @@ export interface AuthService {
   sendPasswordReset(email: string, language: Language): Promise<void>;
   sendVerificationEmail(language: Language): Promise<void>;
   fetchIsEmailVerified(): Promise<boolean>;
+}
+
+async function hasModeratorClaim(user: User, forceRefresh: boolean): Promise<boolean> {
+  const { claims } = await user.getIdTokenResult(forceRefresh).catch(rethrowAsAppError);
+  return claims.moderator === true;
 }
 
 export function createAuthService(auth: Auth): AuthService {
@@ -46,6 +53,11 @@ export function createAuthService(auth: Auth): AuthService {
     async getIdToken() {
       const user = await getCurrentUser();
       return user.getIdToken().catch(rethrowAsAppError);
+    },
+    async ensureModeratorClaim() {
+      const user = await getCurrentUser();
+      if ((await hasModeratorClaim(user, false)) || (await hasModeratorClaim(user, true))) return;
+      throw new AppError('MODERATOR_REQUIRED', 'The refreshed token has no moderator claim');
     },
     async signIn(email, password) {
       await signInWithEmailAndPassword(auth, email, password).catch(rethrowAsAppError);

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import AlertController from '@/components/notifications/AlertController';
 import { SearchAreaContext } from '@/contexts/SearchAreaContext';
 import { useOrphanedDraftCleanup } from '@/hooks/composer/useOrphanedDraftCleanup';
 import { useSearchAreaState } from '@/hooks/location/useSearchAreaState';
@@ -13,6 +14,7 @@ export default function MainStackLayout(): ReactElement {
   return (
     <SearchAreaContext value={searchArea}>
       <Stack screenOptions={{ headerShown: false }} />
+      <AlertController />
     </SearchAreaContext>
   );
 }

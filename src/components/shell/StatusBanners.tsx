@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import ModerationNoticeBanner from '@/components/safety/ModerationNoticeBanner';
 import Banner from '@/components/ui/Banner';
 import { useSession } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
@@ -33,6 +34,7 @@ export default function StatusBanners({ offlineMessage }: Props): ReactElement {
           action={helpAction}
         />
       )}
+      {session.status === 'ready' && <ModerationNoticeBanner />}
     </>
   );
 }

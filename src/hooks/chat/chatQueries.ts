@@ -12,7 +12,7 @@ import {
   fetchConversation,
 } from '@/database/conversations';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
-import { useLiveHistory } from './useLiveHistory';
+import { useLiveHistory } from '@/hooks/queries/useLiveHistory';
 
 /** The listener stays attached on blur: reattaching after each chat would bill a page each time. */
 export function useConversations(): ListState<Conversation> {

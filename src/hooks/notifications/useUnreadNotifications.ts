@@ -5,16 +5,12 @@ import { subscribeToUnreadNotifications } from '@/database/notifications';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 
-export function getUnreadNotificationsKey(profileId: string): readonly unknown[] {
-  return ['unreadNotifications', profileId];
-}
-
 /** The active profile's newest unread notifications, including those from blocked profiles. */
 export function useUnreadNotifications(): AppNotification[] | undefined {
   const { firestore } = useServices();
   const profileId = useActiveProfile().id;
   return useLiveQuery<AppNotification[]>({
-    queryKey: getUnreadNotificationsKey(profileId),
+    queryKey: ['unreadNotifications', profileId],
     subscribe: (observer) => subscribeToUnreadNotifications(firestore, profileId, observer),
   }).data;
 }

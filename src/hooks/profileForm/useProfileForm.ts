@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useForm, useFormState, type DefaultValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { findRefusedProfileField } from '@domain/profileFormValues';
 import { profileFieldsSchema, type ProfileFormValues } from '@domain/profileSchema';
 import { useSession } from '@/contexts/SessionContext';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useErrorMessage } from '@/i18n/errorMessages';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { useSaveProfile } from './useSaveProfile';
@@ -28,25 +27,12 @@ type ProfileForm = {
   submitForm: () => void;
 };
 
-function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirmAction = useConfirmation();
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    confirmAction({
-      title: t('profileForm.discardTitle'),
-      message: t('profileForm.discardMessage'),
-      actionLabel: t('common.discard'),
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
-}
-
 /** `onFieldErrors` receives the fields that the schema or the server refused in a submission. */
 export function useProfileForm(
   { profileId, isNewProfile, defaultValues }: ProfileFormOptions,
   onFieldErrors: (fieldNames: string[]) => void,
 ): ProfileForm {
+  const { t } = useTranslation();
   const session = useSession();
   const switchProfile = useSwitchProfile();
   const getErrorMessage = useErrorMessage();
@@ -58,7 +44,10 @@ export function useProfileForm(
     shouldFocusError: false,
   });
   const { isDirty, errors } = useFormState({ control: form.control });
-  useDiscardConfirmation(isDirty && !isSuccess);
+  useDiscardConfirmation(isDirty && !isSuccess, {
+    title: t('profileForm.discardTitle'),
+    message: t('profileForm.discardMessage'),
+  });
 
   // A new profile becomes active only when the account listener has delivered it.
   const isSavedProfileActive =

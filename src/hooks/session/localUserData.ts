@@ -11,10 +11,11 @@ export const localUserEntry: LocalEntry<{ userId: string; isSignedIn: boolean } 
 };
 
 export function clearLocalUserData(
-  { localStore, fileStore }: Services,
+  { alerts, localStore, fileStore, reportError }: Services,
   queryClient: QueryClient,
 ): void {
   queryClient.clear();
   fileStore.clear();
   localStore.clear();
+  alerts.cancelAll().catch(reportError);
 }

@@ -2,6 +2,7 @@ export const enNotifications = {
   title: 'Notifications',
   forProfile: 'For {{name}}',
   unread: 'Unread',
+  unreadHeading: 'Unread',
   markAllRead: 'Mark all as read',
   openSettings: 'Notification settings',
   emptyTitle: 'No notifications yet',

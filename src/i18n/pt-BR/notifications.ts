@@ -4,6 +4,7 @@ export const ptBrNotifications: typeof enNotifications = {
   title: 'Notificações',
   forProfile: 'Para {{name}}',
   unread: 'Não lida',
+  unreadHeading: 'Não lidas',
   markAllRead: 'Marcar todas como lidas',
   openSettings: 'Ajustes de notificações',
   emptyTitle: 'Nenhuma notificação ainda',
