@@ -1,0 +1,37 @@
+import '../server/connectAdminToEmulators';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { Coordinates } from '@domain/geo/coordinates';
+import { calculateDestination } from '@domain/geo/distance';
+import { encodeGeohash, GEOHASH_PRECISION } from '@domain/geo/geohash';
+
+const TEMPLATE_COUNT = 120;
+const COPIES_PER_TEMPLATE = 3;
+const GOLDEN_ANGLE_DEGREES = 137.5;
+
+/** This many profiles share the centre's coordinates, so their cluster cannot split. */
+export const COLOCATED_PROFILE_COUNT = 5;
+
+/** Copies demo profiles around `center`, since the demo data stays below the map's cap. */
+export async function createCrowdedCity(center: Coordinates): Promise<void> {
+  const profiles = getFirestore().collection('profiles');
+  const { docs } = await profiles.where('isMapVisible', '==', true).limit(TEMPLATE_COUNT).get();
+  const templates = Array.from({ length: COPIES_PER_TEMPLATE }, () => docs).flat();
+  const batch = getFirestore().batch();
+  templates.forEach((template, index) => {
+    const distanceKm = index < COLOCATED_PROFILE_COUNT ? 0 : 4 + index / 60;
+    const point = calculateDestination(center, distanceKm, index * GOLDEN_ANGLE_DEGREES);
+    const id = `crowd${String(index).padStart(15, '0')}`;
+    batch.set(profiles.doc(id), {
+      ...template.data(),
+      ...point,
+      id,
+      geohash: encodeGeohash(point, GEOHASH_PRECISION),
+      locationPrecision: 'approximate',
+      hidden: false,
+      // Keeps the copies out of other scenarios' name searches and mentions.
+      handle: id,
+      nameTokens: [],
+    });
+  });
+  await batch.commit();
+}
