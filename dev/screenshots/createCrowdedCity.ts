@@ -1,8 +1,8 @@
 import '../server/connectAdminToEmulators';
-import { getFirestore } from 'firebase-admin/firestore';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { calculateDestination } from '@domain/geo/distance';
 import { encodeGeohash, GEOHASH_PRECISION } from '@domain/geo/geohash';
+import { collections } from '@functions/core/collections';
 
 const TEMPLATE_COUNT = 120;
 const COPIES_PER_TEMPLATE = 3;
@@ -13,10 +13,10 @@ export const COLOCATED_PROFILE_COUNT = 5;
 
 /** Copies demo profiles around `center`, since the demo data stays below the map's cap. */
 export async function createCrowdedCity(center: Coordinates): Promise<void> {
-  const profiles = getFirestore().collection('profiles');
+  const { profiles } = collections;
   const { docs } = await profiles.where('isMapVisible', '==', true).limit(TEMPLATE_COUNT).get();
   const templates = Array.from({ length: COPIES_PER_TEMPLATE }, () => docs).flat();
-  const batch = getFirestore().batch();
+  const batch = profiles.firestore.batch();
   templates.forEach((template, index) => {
     const distanceKm = index < COLOCATED_PROFILE_COUNT ? 0 : 4 + index / 60;
     const point = calculateDestination(center, distanceKm, index * GOLDEN_ANGLE_DEGREES);

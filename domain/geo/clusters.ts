@@ -2,9 +2,9 @@ import Supercluster from 'supercluster';
 import type { Coordinates } from './coordinates';
 import { MAP_TILE_SIZE } from './mapRegion';
 
-/** In points. A cluster's capsule is up to 81 points wide. */
-const CLUSTER_RADIUS = 56;
-/** Items that still overlap at this zoom, about 120 m apart, stay in one cluster. */
+/** In points: the width of a marker's touch target. */
+const CLUSTER_RADIUS = 44;
+/** Items that still overlap at this zoom, about 100 m apart, stay in one cluster. */
 const MAX_CLUSTER_ZOOM = 16;
 
 export type Cluster<T> = {
@@ -16,13 +16,17 @@ export type Cluster<T> = {
   expansionZoom: number | null;
 };
 
-/** Groups the items that would overlap on a map at the integer `zoom`. */
+/** Groups the items that would overlap on a map at `zoom`. */
 export function clusterItems<T extends Coordinates & { id: string }>(
   items: readonly T[],
   zoom: number,
 ): { clusters: Cluster<T>[]; singleItems: T[] } {
+  // Supercluster has whole zoom levels only, so the fraction scales its radius instead.
+  const clampedZoom = Math.min(zoom, MAX_CLUSTER_ZOOM);
+  const zoomLevel = Math.floor(clampedZoom);
+  const zoomFraction = clampedZoom - zoomLevel;
   const index = new Supercluster<{ item: T }, object>({
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS / 2 ** zoomFraction,
     extent: MAP_TILE_SIZE,
     maxZoom: MAX_CLUSTER_ZOOM,
   }).load(
@@ -35,7 +39,7 @@ export function clusterItems<T extends Coordinates & { id: string }>(
 
   const clusters: Cluster<T>[] = [];
   const singleItems: T[] = [];
-  const features = index.getClusters([-180, -90, 180, 90], Math.min(zoom, MAX_CLUSTER_ZOOM));
+  const features = index.getClusters([-180, -90, 180, 90], zoomLevel);
   for (const { properties, geometry } of features) {
     if ('item' in properties) {
       singleItems.push(properties.item);
@@ -45,7 +49,7 @@ export function clusterItems<T extends Coordinates & { id: string }>(
     const members = leaves.map((leaf) => leaf.properties.item);
     const [firstId] = members.map(({ id }) => id).sort();
     const [lng, lat] = geometry.coordinates as [number, number];
-    const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
+    const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id) + zoomFraction;
     clusters.push({
       id: `cluster:${firstId}:${members.length}`,
       point: { lat, lng },

@@ -6,10 +6,18 @@ import { StyleSheet } from 'react-native';
 /** Inside the disc of a 44 px marker bitmap, and above its glyph. */
 const DISC_PIXEL = { x: 22, y: 9 };
 
+/** A `screen` query checks each match against its siblings, which is slow for 300 markers. */
+function getMarkers() {
+  return screen
+    .queryAllByTestId('map')
+    .flatMap((map) =>
+      map.findAll(({ type, props }) => type === 'View' && props.testID === 'map-marker'),
+    );
+}
+
 /** Sorted. A label is "<name>, <type>", "You, <name>" or "<count> profiles". */
 export function getMarkerLabels() {
-  return screen
-    .queryAllByTestId('map-marker')
+  return getMarkers()
     .map((marker) => marker.props.accessibilityLabel)
     .sort();
 }
@@ -21,8 +29,7 @@ export function waitForMarkers(expectedLabels) {
 /** Waits for the marker whose label contains `text`. */
 export function findMarker(text) {
   return waitFor(() => {
-    const markers = screen.queryAllByTestId('map-marker');
-    const marker = markers.find(({ props }) => props.accessibilityLabel.includes(text));
+    const marker = getMarkers().find(({ props }) => props.accessibilityLabel.includes(text));
     if (!marker) throw new Error(`No marker label contains "${text}": ${getMarkerLabels()}`);
     return marker;
   });

@@ -22,7 +22,6 @@ export async function copyProfileToPoints(profile, points) {
       id,
       name: `Copy ${index}`,
       handle: createTestHandle(),
-      nameTokens: [],
       geohash: encodeGeohash(point, GEOHASH_PRECISION),
     });
   });

@@ -25,14 +25,13 @@ export default [
 
       await clickButton(page, 'Filters');
       await page.getByRole('checkbox', { name: 'Band', exact: true }).click();
-      await page.getByRole('checkbox', { name: 'Jazz' }).click();
+      await page.getByRole('checkbox', { name: 'Advanced' }).click();
       await captureScreen('map/filters', { isMainScreen: true });
-      await clickButton(page, 'Reset');
       await clickButton(page, 'Apply');
       await page.getByRole('button', { name: 'Apply' }).waitFor({ state: 'hidden' });
 
-      await page.mouse.move(197, 410);
-      await page.mouse.wheel(0, -1100);
+      await page.mouse.move(195, 430);
+      await page.mouse.wheel(0, -400);
       await pressMarker(page, 'Maré Alta, Band');
       await captureScreen('map/marker-card', { isMainScreen: true });
     },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import NotificationBell from '@/components/notifications/NotificationBell';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
@@ -24,9 +25,8 @@ import SearchAreaBanner from './SearchAreaBanner';
 /** The two rows below the safe area, without banners. */
 export const TOP_CONTROLS_HEIGHT = 2 * (spacing.sm + MIN_TOUCH_SIZE);
 
-type Props = { search: MapSearchState };
-
-function SearchButton({ search: { result, profiles, isLoading } }: Props): ReactElement {
+function SearchButton({ search }: { search: MapSearchState }): ReactElement {
+  const { result, profiles, isLoading } = search;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useThemeColors();
@@ -57,7 +57,13 @@ function SearchButton({ search: { result, profiles, isLoading } }: Props): React
   );
 }
 
-export default function MapTopControls({ search }: Props): ReactElement {
+type Props = {
+  search: MapSearchState;
+  /** A small screen has no space for both the banner and a marker card. */
+  hasAreaBanner: boolean;
+};
+
+export default function MapTopControls({ search, hasAreaBanner }: Props): ReactElement {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.sm;
   const gutter = useScreenGutter();
@@ -67,6 +73,7 @@ export default function MapTopControls({ search }: Props): ReactElement {
       <View style={styles.row}>
         <SearchButton search={search} />
         <ProfileFiltersButton />
+        <NotificationBell />
       </View>
       <RadiusSlider
         radiusKm={radiusKm}
@@ -74,7 +81,7 @@ export default function MapTopControls({ search }: Props): ReactElement {
         style={[styles.capsule, styles.slider]}
       />
       <ScreenBanners />
-      <SearchAreaBanner style={styles.banner} />
+      {hasAreaBanner && <SearchAreaBanner style={styles.banner} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { getActivityPeriod } from '@domain/activity';
+import { StyleSheet, View } from 'react-native';
 import { getProfileGroup } from '@domain/catalog';
 import type { Profile } from '@domain/profile';
+import ActivityLine from '@/components/profiles/ActivityLine';
 import { joinAccessibilityLabel, useAnnouncement } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
@@ -15,29 +15,20 @@ import ButtonRow from '@/components/ui/ButtonRow';
 import { useAccountData } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { useOpenProfile } from '@/hooks/profiles/useOpenProfile';
-import { useNow } from '@/hooks/useNow';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
 import { describeMusic, joinDetails } from './describeProfile';
 import FloatingCard from './FloatingCard';
 
 export default function MarkerCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { account } = useAccountData();
   const openProfile = useOpenProfile();
   const getDistanceLabel = useDistanceLabel();
-  const activityPeriod = getActivityPeriod(profile.lastActiveAt, useNow());
 
   const { id, name, type, level, commitment } = profile;
   const [videoId] = profile.youtubeIds;
   const overline = joinDetails(t(`catalog.profileType.${type}`), getDistanceLabel(profile));
   const summary = joinDetails(describeMusic(profile, t), level && t(`catalog.skillLevel.${level}`));
-  const status = joinDetails(
-    activityPeriod && t(`map.card.activity.${activityPeriod}`),
-    commitment && t(`catalog.commitment.${commitment}`),
-  );
   const accessibilityLabel = joinAccessibilityLabel(name, overline, summary);
   useAnnouncement(accessibilityLabel);
 
@@ -63,14 +54,7 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
         </View>
         <AppIcon name="chevronRight" size={20} color="onSurfaceVariant" />
       </AppPressable>
-      {!!status && (
-        <View style={styles.status}>
-          {activityPeriod && <View style={styles.activityDot} />}
-          <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
-            {status}
-          </AppText>
-        </View>
-      )}
+      <ActivityLine profile={profile} />
       <ButtonRow>
         {videoId ? (
           <Button
@@ -102,14 +86,7 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  activityDot: {
-    width: 8,
-    height: 8,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.success,
-  },
-}));
+});

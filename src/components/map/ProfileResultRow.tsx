@@ -18,10 +18,10 @@ type Props = {
 export default function ProfileResultRow({ profile, hasHandle, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const distanceLabel = useDistanceLabel()(profile);
-  const subtitle = joinDetails(
-    t(`catalog.profileType.${profile.type}`),
-    hasHandle ? `@${profile.handle}` : describeMusic(profile, t),
-  );
+  const typeLabel = t(`catalog.profileType.${profile.type}`);
+  const subtitle = hasHandle
+    ? joinDetails(`@${profile.handle}`, typeLabel)
+    : joinDetails(typeLabel, describeMusic(profile, t));
   return (
     <AvatarRow
       profile={profile}

@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE } from '@/theme/layout';
 // The disc and canvas sizes equal those of the bitmaps in assets/markers.
 export const DISC_SIZE = { regular: 34, selected: 46 };
 /** Space for the shadow: the native map clips a marker to its canvas. */
-const CANVAS_MARGIN = 5;
+export const CANVAS_MARGIN = 5;
 
 export const CAPTION_HEIGHT = 18;
 export const COUNT_HEIGHT = 23;

@@ -4,6 +4,7 @@ import { getProfileGroup, type ProfileGroup } from '@domain/catalog';
 import { clusterItems, type Cluster } from '@domain/geo/clusters';
 import { matchesProfileFilters } from '@domain/geo/profileFilters';
 import type { Profile } from '@domain/profile';
+import { separateClusters } from '@/components/map/separateClusters';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import { useAccountData } from '@/contexts/SessionContext';
 import { useNow } from '@/hooks/useNow';
@@ -60,11 +61,15 @@ export function useMapMarkers(profiles: Profile[], zoom: number): MapMarkers {
       profile.isMapVisible && !profile.hidden && matchesProfileFilters(profile, filters, now),
   );
   const { clusters, singleItems } = clusterItems(profiles, zoom);
-  const markers = [
+  const profileMarkers = [
     ...ownProfiles.map((profile) => buildOwnMarker(profile, t)),
     ...singleItems.map((profile) => buildProfileMarker(profile, t)),
-    ...clusters.map((cluster) => buildClusterMarker(cluster, t)),
   ];
+  // The largest cluster gets the first choice of position.
+  const clusterMarkers = [...clusters]
+    .sort((first, second) => second.members.length - first.members.length)
+    .map((cluster) => buildClusterMarker(cluster, t));
+  const markers = separateClusters(profileMarkers, clusterMarkers, zoom);
   return {
     markers: markers.sort((first, second) => (first.id < second.id ? -1 : 1)),
     markedProfiles: [...ownProfiles, ...singleItems],

@@ -11,10 +11,13 @@ import { useSearchArea } from '@/contexts/SearchAreaContext';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useMapSearch, type MapSearchState } from './useMapSearch';
 
+/** A pan changes the computed zoom by a rounding error, which must not rebuild the clusters. */
+const ZOOM_STEP = 0.25;
+
 type MapViewport = {
   /** The region that the camera returns to. */
   homeRegion: MapRegion;
-  /** The camera's zoom, rounded down. */
+  /** The camera's zoom, rounded to ZOOM_STEP. */
   zoom: number;
   search: MapSearchState;
   /** The visible region can hold matches that have no marker. */
@@ -36,7 +39,7 @@ export function useMapViewport(): MapViewport {
 
   return {
     homeRegion,
-    zoom: Math.floor(getRegionZoom(visibleRegion, width)),
+    zoom: Math.round(getRegionZoom(visibleRegion, width) / ZOOM_STEP) * ZOOM_STEP,
     search,
     hasOmittedMatches: !!search.result && !isCompleteWithin(search.result, visibleArea),
     setVisibleRegion,

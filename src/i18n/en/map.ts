@@ -13,7 +13,6 @@ export const enMap = {
     listen: 'Listen',
     message: 'Message',
     viewProfile: 'View profile',
-    activity: { week: 'Active this week', month: 'Active this month' },
   },
   empty: {
     title: 'Nobody here yet — widen the radius',

@@ -15,7 +15,6 @@ export const ptBrMap: typeof enMap = {
     listen: 'Ouvir',
     message: 'Mensagem',
     viewProfile: 'Ver perfil',
-    activity: { week: 'Ativo esta semana', month: 'Ativo este mês' },
   },
   empty: {
     title: 'Ninguém por aqui ainda — aumente o raio',

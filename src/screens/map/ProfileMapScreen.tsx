@@ -17,9 +17,6 @@ import { useMapViewport } from '@/hooks/map/useMapViewport';
 import type { MapViewHandle } from '@/services/mapView';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-/** Clustering rounds the zoom down, so a camera that stops slightly short must still split. */
-const EXPANSION_ZOOM_MARGIN = 0.5;
-
 export default function ProfileMapScreen(): ReactElement {
   const { MapView } = useServices();
   const mapRef = useRef<MapViewHandle>(null);
@@ -40,8 +37,7 @@ export default function ProfileMapScreen(): ReactElement {
       setIsClusterSheetVisible(true);
       return;
     }
-    const targetZoom = expansionZoom + EXPANSION_ZOOM_MARGIN;
-    mapRef.current?.showRegion(getRegionAtZoom(point, targetZoom, width));
+    mapRef.current?.showRegion(getRegionAtZoom(point, expansionZoom, width));
   }
 
   function handleMarkerPress(markerId: string): void {
@@ -71,7 +67,7 @@ export default function ProfileMapScreen(): ReactElement {
         onBackgroundPress={() => setSelectedMarkerId(undefined)}
         style={styles.fill}
       />
-      <MapTopControls search={search} />
+      <MapTopControls search={search} hasAreaBanner={!selectedProfile} />
       <MapBottomControls hasZoomHint={hasOmittedMatches} onLocate={handleLocate}>
         {selectedProfile ? (
           <MarkerCard profile={selectedProfile} />

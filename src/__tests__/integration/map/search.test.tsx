@@ -3,9 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { EMPTY_PROFILE_FILTERS } from '@domain/geo/profileFilters';
 import { fetchNearbyProfiles } from '@/database/nearbyProfiles';
 import { searchCities } from '@/utils/cities';
+import { updateStoredDocument } from '@test/app/adminFirestore';
 import { fillField, pressControl } from '@test/app/interactions';
 import { findMarker, waitForMarkers } from '@test/app/map';
-import { createNeighbor } from '@test/app/mapFixtures';
+import { copyProfileToPoints, createNeighbor } from '@test/app/mapFixtures';
 import { setNetworkConnected } from '@test/app/network';
 import { createTestProfile } from '@test/support/accounts';
 import { blockTestProfile } from '@test/support/actions';
@@ -67,6 +68,17 @@ describe('name search', () => {
     await fillField('Name or @handle', `@${handle}`);
 
     await waitForRows(['Exact', 'Longer']);
+  });
+
+  it('reads past a page of profiles that match only the indexed term', async () => {
+    const profile = await createTestProfile({ name: `Lia ${createTestId()}` });
+    await copyProfileToPoints(profile, Array(25).fill({ lat: profile.lat, lng: profile.lng }));
+    await updateStoredDocument(`profiles/${profile.id}`, { lastActiveAt: new Date(0) });
+    await renderSearch();
+
+    await fillField('Name or @handle', profile.name);
+
+    await waitForRows([profile.name]);
   });
 
   it('omits a blocked profile', async () => {
