@@ -86,12 +86,14 @@ export default function ScreenHeader({
           )}
         </View>
       )}
-      <View
-        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
-        style={styles.actions}
-      >
-        {headerActions}
-      </View>
+      {(!!headerActions || !headerContent) && (
+        <View
+          onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {headerActions}
+        </View>
+      )}
     </View>
   );
 }
