@@ -1,6 +1,5 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
 import { readStoredDocument } from '@test/app/adminFirestore';
 import { fillField, findAlert, pressControl } from '@test/app/interactions';
 import { setNetworkConnected } from '@test/app/network';
@@ -104,7 +103,7 @@ describe('sign-in with a password', () => {
   it('opens a shared link that arrived while signed out', async () => {
     const { account } = await createTestProfile();
     const band = await createTestProfile({ bio: 'Six-piece samba rock band' });
-    const linkingUrl = jest.spyOn(Linking, 'useLinkingURL');
+    const linkingUrl = jest.spyOn(require('expo-linking'), 'useLinkingURL');
     linkingUrl.mockReturnValue(`earshot://profile/${band.id}`);
     await renderApp({ url: `/profile/${band.id}` });
     await pressControl('Sign in');
