@@ -27,4 +27,10 @@ for (const type of PROFILE_TYPES) {
   jest.doMock(path, () => ({ path }));
 }
 
+// react-native-modal still calls InteractionManager, which React Native has deprecated.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager')) warn(message, ...details);
+};
+
 beforeEach(resetDevice);

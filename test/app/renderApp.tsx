@@ -15,7 +15,7 @@ import { emulatorAddress } from '@test/support/emulator';
 import { installDeviceNetwork } from './network';
 import { waitForPendingPosts } from './NodeXMLHttpRequest';
 
-let firebaseApp = null;
+let runningApp = null;
 let reportedErrors = [];
 
 /**
@@ -23,13 +23,15 @@ let reportedErrors = [];
  * `device`. `account` is signed in first. `overrides` replaces services.
  */
 export async function renderApp({ url = '/', account, overrides } = {}) {
-  firebaseApp = createDevFirebaseApp();
+  const app = createDevFirebaseApp();
+  runningApp = app;
   const services = {
-    ...createEmulatorServices(firebaseApp, createMmkvAuthPersistence(), emulatorAddress),
+    ...createEmulatorServices(app, createMmkvAuthPersistence(), emulatorAddress),
     ...createDeviceServices(),
     mediaStore: createLocalMediaStore(),
     push: createFakePushService(null),
-    reportError: (error) => reportedErrors.push(error),
+    // Closing the app aborts its requests, which a process that has ended would not notice.
+    reportError: (error) => runningApp === app && reportedErrors.push(error),
     ...overrides,
   };
   if (account) await services.auth.signIn(account.email, account.password);
@@ -44,11 +46,12 @@ export async function renderApp({ url = '/', account, overrides } = {}) {
 
 /** Ends the app's process. The device keeps its storage, so the next renderApp is a cold start. */
 export async function closeApp() {
-  if (!firebaseApp) return;
+  const app = runningApp;
+  if (!app) return;
+  runningApp = null;
   if (!screen.isDetached) screen.unmount();
   await waitForPendingPosts();
-  await deleteApp(firebaseApp);
-  firebaseApp = null;
+  await deleteApp(app);
 }
 
 export async function restartApp(options) {
