@@ -15,6 +15,7 @@ import SectionLabel from '@/components/ui/SectionLabel';
 import VideoThumbnails from '@/components/videos/VideoThumbnails';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
+import { joinLabels } from '@/hooks/posts/usePostLabels';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme/spacing';
@@ -33,11 +34,13 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
   const isOwnAccount = useAccountData().account.profileIds.includes(post.profileId);
   const state = getPostState(post, now);
   const daysLeft = Math.ceil((post.expiresAt - now) / DAY_MS);
+  // Beside an event's date, a reader would take it for a countdown to the event.
+  const hasDaysLeft = state === 'active' && (isOwnAccount || post.eventAt === null);
   // The distance label is the city itself for a post that has only a city.
   const authorDetails = removeDuplicates([
     t(`catalog.profileType.${post.author.type}`),
     post.city,
-    getDistanceLabel(post),
+    isOwnAccount ? null : getDistanceLabel(post),
   ]);
 
   return (
@@ -46,7 +49,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
       <View style={styles.heading}>
         <AppText variant="label" color="primary">
           {t(`catalog.postCategory.${post.category}`)}
-          {state === 'active' && ` · ${t('posts.daysLeft', { count: daysLeft })}`}
+          {hasDaysLeft && ` · ${t('posts.daysLeft', { count: daysLeft })}`}
         </AppText>
         <AppText role="heading" variant="title">
           {post.title}
@@ -65,7 +68,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
       <View style={styles.author}>
         <AvatarRow
           profile={post.author}
-          subtitle={authorDetails.join(' · ')}
+          subtitle={joinLabels(...authorDetails)}
           trailing={<AppIcon name="chevronRight" size={20} color="outline" />}
           onPress={() => router.push(`/profile/${post.profileId}`)}
         />
@@ -84,7 +87,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
   heading: { gap: spacing.xs },
   videos: { gap: spacing.sm },
   author: { marginVertical: -spacing.xs },

@@ -44,7 +44,7 @@ export default function VisitorActions({ post, isActive }: Props): ReactElement 
     />
   );
   return (
-    <ButtonRow trailing={whatsAppButton}>
+    <ButtonRow>
       {/* An interest can still be withdrawn after the post has ended. */}
       {(isActive || isInterested) && (
         <Button
@@ -57,13 +57,16 @@ export default function VisitorActions({ post, isActive }: Props): ReactElement 
           onPress={toggleInterest}
         />
       )}
-      <Button
-        isCompact
-        icon="chat"
-        label={t('posts.message')}
-        isDisabled={isSuspended}
-        onPress={() => router.push(`/chat/${post.profileId}?postId=${post.id}`)}
-      />
+      {/* One cell, so that the WhatsApp button never wraps onto a row of its own. */}
+      <ButtonRow trailing={whatsAppButton}>
+        <Button
+          isCompact
+          icon="chat"
+          label={t('posts.message')}
+          isDisabled={isSuspended}
+          onPress={() => router.push(`/chat/${post.profileId}?postId=${post.id}`)}
+        />
+      </ButtonRow>
     </ButtonRow>
   );
 }

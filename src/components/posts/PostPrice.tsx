@@ -34,7 +34,9 @@ export default function PostPrice({ post, isLarge = false }: Props): ReactElemen
       accessibilityLabel={joinAccessibilityLabel(finalPrice, unit, discountLabel)}
       style={styles.row}
     >
-      <AppText variant={isLarge ? 'title' : 'heading'}>{finalPrice}</AppText>
+      <AppText variant={isLarge ? 'title' : 'heading'} color={isLarge ? 'primary' : 'onSurface'}>
+        {finalPrice}
+      </AppText>
       {hasDiscount && (
         <AppText variant="subhead" color="onSurfaceVariant" style={styles.originalPrice}>
           {originalPrice}
@@ -45,9 +47,7 @@ export default function PostPrice({ post, isLarge = false }: Props): ReactElemen
           {unit}
         </AppText>
       )}
-      {hasDiscount && isLarge && (
-        <Tag tone="primary" label={`−${discountPct}%`} style={styles.tag} />
-      )}
+      {hasDiscount && isLarge && <Tag tone="primary" label={`−${discountPct}%`} />}
     </View>
   );
 }
@@ -55,5 +55,4 @@ export default function PostPrice({ post, isLarge = false }: Props): ReactElemen
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   originalPrice: { textDecorationLine: 'line-through' },
-  tag: { alignSelf: 'center' },
 });

@@ -24,6 +24,7 @@ type Props = Omit<AppTextInputProps, 'maxLength' | 'multiline' | 'style'> & {
 /** The text input and send button of comments and chat. Pass it as a screen's `footer`. */
 export default function ComposerBar({
   label,
+  placeholder = label,
   value,
   onSend,
   characterLimit,
@@ -49,11 +50,18 @@ export default function ComposerBar({
         <AppTextInput
           multiline
           accessibilityLabel={label}
-          placeholder={label}
           value={value}
           style={[styles.input, emptyStyle]}
           {...inputProps}
         />
+        {/* The placeholder of a multiline input wraps, and a long name would be cut in half. */}
+        {value === '' && (
+          <View aria-hidden style={styles.placeholder}>
+            <AppText color="onSurfaceVariant" numberOfLines={1}>
+              {placeholder}
+            </AppText>
+          </View>
+        )}
         <IconButton
           variant="filled"
           icon="send"
@@ -69,6 +77,15 @@ export default function ComposerBar({
 const useStyles = createThemedStyles((colors) => ({
   bar: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  placeholder: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.lg + 1,
+    right: MIN_TOUCH_SIZE + spacing.sm + spacing.lg,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   input: {
     maxHeight: 132,
     paddingHorizontal: spacing.lg,

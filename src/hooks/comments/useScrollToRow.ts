@@ -20,7 +20,12 @@ export function useScrollToRow(
     const index = rows.findIndex(({ id }) => id === targetIdRef.current);
     if (index === -1) return;
     targetIdRef.current = undefined;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    void listRef.current?.scrollToIndex({
+      index,
+      viewPosition: 0.5,
+      viewPositionFallback: 'start',
+      animated: false,
+    });
   }, [listRef, rows, linkedRowId]);
 
   return (rowId) => {
