@@ -11,6 +11,7 @@ const PATTERNS = {
   weekday: { weekday: 'short' },
   monthDay: { month: 'short', day: 'numeric' },
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  yearMonth: { year: 'numeric', month: 'short' },
   fullDate: { year: 'numeric', month: 'short', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -32,7 +33,7 @@ export type DateFormatters = {
   formatEventDay: (time: EpochMs, timeZone?: string) => string;
   /** "Fri, Jan 15 · 9:00 PM". */
   formatEventDate: (time: EpochMs, timeZone?: string) => string;
-  /** "Today", "Tonight", "Tomorrow", "Fri 15" within a week, then "Jan 29". */
+  /** "Today", "Tonight", "Tomorrow", "Fri 15" in the current month, then "Feb 5". */
   formatAgendaDay: (time: EpochMs, timeZone?: string) => string;
 };
 
@@ -104,7 +105,8 @@ export function createDateFormatters({ language, t, now }: FormatContext): DateF
       return t(isEvening ? 'common.time.tonight' : 'common.time.today');
     }
     if (date === formatPart('fullDate', now + DAY_MS)) return t('common.time.tomorrow');
-    if (time - now >= DAYS_PER_WEEK * DAY_MS) return formatDay(time, 'monthDay', timeZone);
+    const isCurrentMonth = formatPart('yearMonth') === formatPart('yearMonth', now);
+    if (!isCurrentMonth) return formatDay(time, 'monthDay', timeZone);
 
     // Portuguese abbreviates a weekday in lower case with a full stop, as in "sex.".
     const weekday = formatPart('weekday').replace('.', '');

@@ -58,3 +58,19 @@ describe('formatEventDate', () => {
     expect(createFormatters('pt-BR').formatEventDate(eventAt, timeZone)).toBe(expected);
   });
 });
+
+describe('formatAgendaDay', () => {
+  it.each([
+    ['2027-01-15T17:59', 'en', 'Today'],
+    ['2027-01-15T18:00', 'en', 'Tonight'],
+    ['2027-01-15T23:00', 'pt-BR', 'Hoje à noite'],
+    ['2027-01-16T00:00', 'en', 'Tomorrow'],
+    ['2027-01-17T21:00', 'en', 'Sun 17'],
+    ['2027-01-17T21:00', 'pt-BR', 'Dom 17'],
+    ['2027-01-22T09:00', 'en', 'Fri 22'],
+    ['2027-01-22T21:00', 'en', 'Fri 22'],
+    ['2027-02-05T21:00', 'en', 'Feb 5'],
+  ])('formats %s in %s as "%s"', (localTime, language, expected) => {
+    expect(createFormatters(language).formatAgendaDay(Date.parse(localTime))).toBe(expected);
+  });
+});

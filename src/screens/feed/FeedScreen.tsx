@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listFeedFilters, type FeedFilter, type FeedSegment } from '@domain/feed/feedFilter';
 import type { Post } from '@domain/post';
+import UnsentDraftBanner from '@/components/composer/UnsentDraftBanner';
 import AgendaEntry from '@/components/feed/AgendaEntry';
 import FeedEmptyView from '@/components/feed/FeedEmptyView';
 import LoadOlderPosts from '@/components/feed/LoadOlderPosts';
@@ -67,6 +68,7 @@ export default function FeedScreen(): ReactElement {
       }
       listHeader={
         <>
+          <UnsentDraftBanner />
           <SegmentedControl
             options={SEGMENTS.map((value) => ({ value, label: t(`feed.segment.${value}`) }))}
             value={segment}

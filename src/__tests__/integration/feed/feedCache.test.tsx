@@ -1,0 +1,124 @@
+import { closeApp, renderApp } from '@test/app/renderApp';
+import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '@domain/time';
+import { device } from '@test/app/device';
+import {
+  buildPostTitles,
+  createViewerAndAuthor,
+  expectRowTitles,
+  openNetworkSegment,
+  scrollToListEnd,
+  storeOlderPosts,
+} from '@test/app/feed';
+import { pressControl } from '@test/app/interactions';
+import { setNetworkConnected } from '@test/app/network';
+import { NodeXMLHttpRequest } from '@test/app/NodeXMLHttpRequest';
+import { connectTestProfiles, publishTestPost } from '@test/support/actions';
+import { moveNorth } from '@test/support/locations';
+
+let viewer;
+let author;
+let post;
+let spy;
+
+beforeEach(async () => {
+  ({ viewer, author } = await createViewerAndAuthor());
+  post = await publishTestPost(author, { title: 'Post 0', durationDays: 7 });
+});
+
+afterEach(() => spy?.mockRestore());
+
+async function loadFeed(titles = ['Post 0']) {
+  await renderApp({ account: viewer.account, url: '/feed' });
+  await expectRowTitles(titles);
+}
+
+async function restartOffline() {
+  await closeApp();
+  setNetworkConnected(false);
+  await renderApp({ url: '/feed' });
+  await screen.findByRole('alert', { name: /^Offline/ });
+}
+
+it('draws the last feed before any reply from Firestore', async () => {
+  await loadFeed();
+  await closeApp();
+  spy = jest.spyOn(NodeXMLHttpRequest.prototype, 'changeReadyState').mockImplementation();
+
+  await renderApp({ url: '/feed' });
+
+  expect(screen.getByRole('button', { name: /^Post 0/ })).toBeOnTheScreen();
+});
+
+it('shows the last feed offline after the search centre has moved', async () => {
+  await loadFeed();
+  device.location = { ...device.location, isGranted: true, position: moveNorth(viewer, 120) };
+
+  await restartOffline();
+
+  expect(await screen.findByRole('button', { name: /^Post 0.*, 11\d km/ })).toBeOnTheScreen();
+});
+
+it('shows the last Network segment offline', async () => {
+  await connectTestProfiles(viewer, author);
+  device.location = { ...device.location, isGranted: true, position: moveNorth(viewer, 120) };
+  await renderApp({ account: viewer.account, url: '/feed' });
+  await openNetworkSegment();
+  await expectRowTitles(['Post 0']);
+  await restartOffline();
+
+  await openNetworkSegment();
+
+  await expectRowTitles(['Post 0']);
+});
+
+it('leaves out a cached post that has expired since', async () => {
+  await publishTestPost(author, { title: 'Post for 30 days', durationDays: 30 });
+  await loadFeed(['Post for 30 days', 'Post 0']);
+  const getRealTime = Date.now;
+  await closeApp();
+  spy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 8 * DAY_MS);
+
+  await restartOffline();
+
+  await expectRowTitles(['Post for 30 days']);
+});
+
+it('opens a cached post offline', async () => {
+  await loadFeed();
+  await restartOffline();
+
+  await pressControl(/^Post 0/);
+
+  expect(await screen.findByRole('heading', { name: 'Post 0' })).toBeOnTheScreen();
+});
+
+it('loads new posts by itself when the network returns', async () => {
+  await loadFeed();
+  await restartOffline();
+  await publishTestPost(author, { title: 'Post new' });
+
+  setNetworkConnected(true);
+
+  await expectRowTitles(['Post new', 'Post 0']);
+});
+
+it('offers Retry offline when no feed was ever loaded', async () => {
+  await renderApp({ account: viewer.account, url: '/network' });
+
+  await restartOffline();
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('stores one page of posts, however many were loaded', async () => {
+  await storeOlderPosts(post, 21);
+  await loadFeed(buildPostTitles(20));
+  scrollToListEnd();
+  await expectRowTitles(buildPostTitles(22));
+
+  await closeApp();
+
+  const storedTitles = device.mmkvStores.app.get('queryCache').match(/Post \d+/g);
+  expect(storedTitles).toEqual(buildPostTitles(20));
+});
