@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { removeDuplicates } from '@domain/arrays';
 import { getPostState, type Post } from '@domain/post';
 import { DAY_MS } from '@domain/time';
+import { joinDetails } from '@/components/map/describeProfile';
 import PostPrice from '@/components/posts/PostPrice';
 import AppIcon from '@/components/ui/AppIcon';
 import AppText from '@/components/ui/AppText';
@@ -15,7 +16,6 @@ import SectionLabel from '@/components/ui/SectionLabel';
 import VideoThumbnails from '@/components/videos/VideoThumbnails';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
-import { joinLabels } from '@/hooks/posts/usePostLabels';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme/spacing';
@@ -68,7 +68,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
       <View style={styles.author}>
         <AvatarRow
           profile={post.author}
-          subtitle={joinLabels(...authorDetails)}
+          subtitle={joinDetails(...authorDetails)}
           trailing={<AppIcon name="chevronRight" size={20} color="outline" />}
           onPress={() => router.push(`/profile/${post.profileId}`)}
         />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/components/map/describeProfile';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { MatchedProfile } from './usePostMatches';
 
@@ -16,15 +17,13 @@ export function useMatchReason(): (matchedProfile: MatchedProfile) => string {
       ...match.instruments.map((instrument) => t(`catalog.instrument.${instrument}`)),
       ...match.genres.map((genre) => t(`catalog.genre.${genre}`)),
     ];
-    return [
+    return joinDetails(
       ...sharedLabels.map((label, index) =>
         index === 0 ? label : convertToMidSentenceCase(label),
       ),
       profile.locationPrecision === 'city' ? profile.city : formatDistance(match.distanceKm),
       match.isAvailableAsSubstitute && t('posts.matches.substitute'),
       match.isFreeOnEventDay && t('posts.matches.freeOnEventDay'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   };
 }
