@@ -12,7 +12,7 @@ import { collections, getMessageCollection } from '../core/collections';
 import type { AccountContext } from '../core/context';
 import { prepareProfileQuotaUse } from '../core/rateLimiter';
 import { convertFromStored, type Stored } from '../core/stored';
-import { readDocument, runTransaction } from '../core/transaction';
+import { deferError, readDocument, runTransaction, type PendingWrite } from '../core/transaction';
 import { notifyRecipient, sendPushes, type Delivery } from '../notifications/notify';
 import { loadActingProfile } from '../profiles/loadProfile';
 import { loadReachableRecipient } from '../safety/reachability';
@@ -36,11 +36,11 @@ function getNextMessageTime(previous: Stored<Conversation> | undefined, now: Tim
   return Timestamp.fromMillis(Math.max(now.toMillis(), lastMessageMs + 1));
 }
 
-async function writeMessage(
+async function prepareMessage(
   transaction: Transaction,
   input: SendInput,
   context: AccountContext,
-): Promise<SendResult> {
+): Promise<PendingWrite<SendResult>> {
   const { profileId, otherProfileId, messageId, text } = input;
   const conversationId = getPairId(profileId, otherProfileId);
   const conversationReference = collections.conversations.doc(conversationId);
@@ -64,33 +64,35 @@ async function writeMessage(
     createdAt: getNextMessageTime(previous, context.now),
     readAt: null,
   };
-  consumeQuota();
-  transaction.create(getMessageCollection(conversationId).doc(messageId), message);
-  transaction.set(conversationReference, {
-    id: conversationId,
-    profileIds: sortProfileIds(profileId, otherProfileId),
-    originPostId: originPostId ?? previous?.originPostId ?? null,
-    lastMessageId: messageId,
-    lastMessageAt: message.createdAt,
-    lastMessageText: buildMessagePreview(text),
-    lastSenderProfileId: profileId,
-    ...buildUnreadFields({
-      [profileId]: previous?.unreadCounts[profileId] ?? 0,
-      [otherProfileId]: (previous?.unreadCounts[otherProfileId] ?? 0) + 1,
-    }),
-  });
-  const deliveries = notifyRecipient(
-    transaction,
-    recipient,
-    {
-      kind: 'message',
-      actorProfileId: profileId,
-      targetType: 'conversation',
-      targetId: conversationId,
-    },
-    message.createdAt,
-  );
-  return { message, deliveries };
+  return () => {
+    consumeQuota();
+    transaction.create(getMessageCollection(conversationId).doc(messageId), message);
+    transaction.set(conversationReference, {
+      id: conversationId,
+      profileIds: sortProfileIds(profileId, otherProfileId),
+      originPostId: originPostId ?? previous?.originPostId ?? null,
+      lastMessageId: messageId,
+      lastMessageAt: message.createdAt,
+      lastMessageText: buildMessagePreview(text),
+      lastSenderProfileId: profileId,
+      ...buildUnreadFields({
+        [profileId]: previous?.unreadCounts[profileId] ?? 0,
+        [otherProfileId]: (previous?.unreadCounts[otherProfileId] ?? 0) + 1,
+      }),
+    });
+    const deliveries = notifyRecipient(
+      transaction,
+      recipient,
+      {
+        kind: 'message',
+        actorProfileId: profileId,
+        targetType: 'conversation',
+        targetId: conversationId,
+      },
+      message.createdAt,
+    );
+    return { message, deliveries };
+  };
 }
 
 /** Idempotent: a repeated `messageId` returns the stored message and uses no quota. */
@@ -99,10 +101,11 @@ export async function sendMessage(input: SendInput, context: AccountContext): Pr
   const reference = getMessageCollection(getPairId(profileId, otherProfileId)).doc(messageId);
 
   const { message, deliveries } = await runTransaction<SendResult>(async (transaction) => {
-    // The first read begins the transaction and every other read waits for it, so checking for a
-    // retry here adds no round trip.
-    const storedMessage = await readDocument(transaction, reference);
-    if (!storedMessage) return writeMessage(transaction, input, context);
+    const [storedMessage, writeMessage] = await Promise.all([
+      readDocument(transaction, reference),
+      deferError(prepareMessage(transaction, input, context)),
+    ]);
+    if (!storedMessage) return writeMessage();
     if (storedMessage.senderProfileId !== profileId) {
       throw new AppError('PERMISSION_DENIED', `messageId ${messageId} belongs to another sender`);
     }

@@ -6,7 +6,7 @@ import { collections } from '../core/collections';
 import type { AccountContext } from '../core/context';
 import { prepareProfileQuotaUse } from '../core/rateLimiter';
 import { convertFromStored, type Stored } from '../core/stored';
-import { readDocument, runTransaction } from '../core/transaction';
+import { deferError, readDocument, runTransaction, type PendingWrite } from '../core/transaction';
 import { sendPushes, type Delivery } from '../notifications/notify';
 import { loadReachablePost } from '../posts/loadPost';
 import { loadReachableRecipient, type Recipient } from '../safety/reachability';
@@ -55,16 +55,19 @@ function buildSortKey(commentId: string, now: Timestamp, parent?: Stored<PostCom
   return parent ? `${parent.sortKey}_${segment}` : segment;
 }
 
-async function createComment(
+async function prepareComment(
   transaction: Transaction,
   input: CommentInput,
   context: AccountContext,
-): Promise<{ comment: Stored<PostComment>; deliveries: Delivery[] }> {
+): Promise<PendingWrite<{ comment: Stored<PostComment>; deliveries: Delivery[] }>> {
   const { profileId, postId, commentId, text } = input;
-  const { author: postAuthor } = await loadReachablePost(transaction, input);
-  const replyTarget = await loadReplyTarget(transaction, input);
-  const mentionedRecipients = await loadMentionedRecipients(transaction, profileId, text);
-  const consumeQuota = await prepareProfileQuotaUse(transaction, 'comment', profileId, context);
+  const [{ author: postAuthor }, replyTarget, mentionedRecipients, consumeQuota] =
+    await Promise.all([
+      loadReachablePost(transaction, input),
+      loadReplyTarget(transaction, input),
+      loadMentionedRecipients(transaction, profileId, text),
+      prepareProfileQuotaUse(transaction, 'comment', profileId, context),
+    ]);
 
   const comment = {
     id: commentId,
@@ -79,15 +82,17 @@ async function createComment(
     sortKey: buildSortKey(commentId, context.now, replyTarget?.parent),
     createdAt: context.now,
   } satisfies Stored<PostComment>;
-  consumeQuota();
-  transaction.create(collections.comments.doc(commentId), comment);
-  adjustCommentCounters(transaction, comment, 1);
-  const deliveries = notifyCommentRecipients(transaction, comment, {
-    mention: mentionedRecipients,
-    reply: replyTarget ? [replyTarget.author] : [],
-    comment: [postAuthor],
-  });
-  return { comment, deliveries };
+  return () => {
+    consumeQuota();
+    transaction.create(collections.comments.doc(commentId), comment);
+    adjustCommentCounters(transaction, comment, 1);
+    const deliveries = notifyCommentRecipients(transaction, comment, {
+      mention: mentionedRecipients,
+      reply: replyTarget ? [replyTarget.author] : [],
+      comment: [postAuthor],
+    });
+    return { comment, deliveries };
+  };
 }
 
 /** A removed comment has no author to compare. Returning it reveals nothing, since it is blank. */
@@ -105,13 +110,13 @@ export async function addComment(
   input: CommentInput,
   context: AccountContext,
 ): Promise<PostComment> {
-  await rejectBlockedTerms([input.text]);
   const { comment, deliveries } = await runTransaction(async (transaction) => {
-    const existingComment = await readDocument(
-      transaction,
-      collections.comments.doc(input.commentId),
-    );
-    if (!existingComment) return createComment(transaction, input, context);
+    const [existingComment, writeComment] = await Promise.all([
+      readDocument(transaction, collections.comments.doc(input.commentId)),
+      deferError(prepareComment(transaction, input, context)),
+      rejectBlockedTerms([input.text]),
+    ]);
+    if (!existingComment) return writeComment();
     // A retry after a lost response.
     requireSameRequest(existingComment, input);
     return { comment: existingComment, deliveries: [] };

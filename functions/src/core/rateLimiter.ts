@@ -4,7 +4,7 @@ import { MAX_PROFILES_PER_ACCOUNT, PROFILE_RATE_LIMITS, type RateLimit } from '@
 import type { EpochMs } from '@domain/time';
 import { getCollection } from './collections';
 import type { AccountContext } from './context';
-import type { PendingWrite } from './transaction';
+import { readDocument, type PendingWrite } from './transaction';
 
 /** `key` becomes a document id, so it must hold no personal data and no slash. */
 export type Quota = RateLimit & { key: string };
@@ -18,9 +18,11 @@ export async function prepareQuotaUse(
   now: Timestamp,
 ): Promise<PendingWrite> {
   const nowMs = now.toMillis();
-  const snapshots = await transaction.getAll(...quotas.map(({ key }) => rateLimits.doc(key)));
+  const usages = await Promise.all(
+    quotas.map(({ key }) => readDocument(transaction, rateLimits.doc(key))),
+  );
   const windows = quotas.map((quota, index) => {
-    const useTimes = snapshots[index]?.data()?.useTimes ?? [];
+    const useTimes = usages[index]?.useTimes ?? [];
     return { ...quota, useTimes: useTimes.filter((time) => time > nowMs - quota.windowMs) };
   });
 
