@@ -70,7 +70,29 @@ function isAnnounceable(post: AnnouncedPost, now: EpochMs): boolean {
   return getPostState(post, now) === 'active' && now - post.createdAt < DAY_MS;
 }
 
-/** The page after `cursor`, or null when the post must notify nobody. */
+/** The author's documents list the blocks in both directions, which saves a read per recipient. */
+async function selectReachableSubscriptions(
+  source: NearbyRecipientSource,
+  authorProfileId: string,
+  candidates: Stored<NearbySubscription>[],
+): Promise<Stored<NearbySubscription>[]> {
+  // Once an area's profiles are at their daily cap, most posts have no candidate.
+  if (candidates.length === 0) return [];
+  const [author, authorAccess] = await Promise.all([
+    source.getProfile(authorProfileId),
+    source.getProfileAccess(authorProfileId),
+  ]);
+  if (!author || author.hidden || !authorAccess) return [];
+
+  const blockList = await source.getBlockList(authorAccess.accountId);
+  const excludedAccountIds = new Set([authorAccess.accountId, ...authorAccess.blockedAccountIds]);
+  const excludedProfileIds = new Set(blockList?.blockerIds);
+  return candidates
+    .filter(({ accountId }) => !excludedAccountIds.has(accountId))
+    .filter(({ profileId }) => !excludedProfileIds.has(profileId));
+}
+
+/** The page after `cursor`, or null when the post is no longer announced. */
 export async function findNearbyRecipients(
   source: NearbyRecipientSource,
   postId: string,
@@ -79,32 +101,21 @@ export async function findNearbyRecipients(
 ): Promise<NearbyRecipientPage | null> {
   const post = await source.getPost(postId);
   if (!post || !isAnnounceable(post, now)) return null;
-  const [author, authorAccess] = await Promise.all([
-    source.getProfile(post.profileId),
-    source.getProfileAccess(post.profileId),
-  ]);
-  if (!author || author.hidden || !authorAccess) return null;
 
-  // The author's documents list the blocks in both directions, which saves a read per recipient.
-  const [blockList, candidates] = await Promise.all([
-    source.getBlockList(authorAccess.accountId),
-    source.findSubscriptions({
-      geohashPrefixes: getSubscriptionPrefixes(post),
-      now,
-      cursor,
-      limit: SUBSCRIPTION_PAGE_SIZE,
-    }),
-  ]);
-  const excludedAccountIds = new Set([authorAccess.accountId, ...authorAccess.blockedAccountIds]);
-  const excludedProfileIds = new Set(blockList?.blockerIds);
-  const recipients = candidates
-    .filter(({ accountId }) => !excludedAccountIds.has(accountId))
-    .filter(({ profileId }) => !excludedProfileIds.has(profileId))
+  const page = await source.findSubscriptions({
+    geohashPrefixes: getSubscriptionPrefixes(post),
+    now,
+    cursor,
+    limit: SUBSCRIPTION_PAGE_SIZE,
+  });
+  const candidates = page
+    .filter(({ profileId }) => profileId !== post.profileId)
     .filter(({ notificationTimesByPostId }) => !Object.hasOwn(notificationTimesByPostId, postId))
-    .filter((subscription) => calculateDistanceKm(subscription, post) <= subscription.radiusKm)
-    .map((subscription) => countNotification(subscription, postId, now));
+    .filter((subscription) => calculateDistanceKm(subscription, post) <= subscription.radiusKm);
+  const reachable = await selectReachableSubscriptions(source, post.profileId, candidates);
+  const recipients = reachable.map((subscription) => countNotification(subscription, postId, now));
 
-  const lastOfFullPage = candidates[SUBSCRIPTION_PAGE_SIZE - 1];
+  const lastOfFullPage = page[SUBSCRIPTION_PAGE_SIZE - 1];
   const nextCursor = lastOfFullPage ? getSubscriptionCursor(lastOfFullPage) : null;
   return { authorProfileId: post.profileId, recipients, nextCursor };
 }
