@@ -2,12 +2,11 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium } from 'playwright-core';
+import { launchChromium } from '@dev/screenshots/launchChromium';
 import { startPreviewServer } from '@dev/screenshots/previewServer';
 import { runScenario } from '@dev/screenshots/runScenario';
 import type { Scenario } from '@dev/screenshots/scenario';
 import { startEmulatorsWithDemoData } from '@dev/server/demoEmulators';
-import { findCommand } from '@dev/server/prerequisites';
 import { runScript } from '@dev/server/processes';
 
 const { values, positionals } = parseArgs({
@@ -20,14 +19,6 @@ const needsEmulators = !values['reuse-emulators'];
 if (needsEmulators) process.env.EARSHOT_PORT_OFFSET ??= '40';
 
 const SCENARIO_DIRECTORY = path.resolve('dev/screenshots/scenarios');
-const CHROMIUM_ARGUMENTS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-sync',
-  '--font-render-hinting=none',
-  // Screens request YouTube thumbnails, and this run must reach loopback only.
-  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-];
 
 async function loadScenarios(namePattern: RegExp): Promise<Scenario[]> {
   const modules: { default: Scenario[] }[] = await Promise.all(
@@ -37,17 +28,15 @@ async function loadScenarios(namePattern: RegExp): Promise<Scenario[]> {
 }
 
 runScript(async () => {
-  const executablePath = process.env.CHROMIUM_PATH ?? findCommand('chromium');
-  if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   const namePattern = new RegExp(positionals[0] ?? '');
   const scenarios = await loadScenarios(namePattern);
   if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}.`);
 
+  const browser = await launchChromium();
   const [previewUrl] = await Promise.all([
     startPreviewServer(),
     needsEmulators && startEmulatorsWithDemoData(),
   ]);
-  const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
   let failureCount = 0;
   for (const scenario of scenarios) {
     try {

@@ -11,9 +11,9 @@ import type { CaughtMail } from './mailCatcher';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { startProcess } from './processes';
 
-async function buildDevFunctions(): Promise<void> {
+async function buildDevFunctions(entryPath: string): Promise<void> {
   await build({
-    entryPoints: ['dev/functions/index.ts'],
+    entryPoints: [entryPath],
     outfile: 'dev/functions/lib/index.js',
     bundle: true,
     platform: 'node',
@@ -62,12 +62,15 @@ function waitUntilReady(emulators: ChildProcess, logPath: string): Promise<void>
 }
 
 /** Starts the Auth, Firestore and Functions emulators and the dev server, with no data. */
-export async function startEmulators(onMail?: (mail: CaughtMail) => void): Promise<void> {
+export async function startEmulators(
+  onMail?: (mail: CaughtMail) => void,
+  functionsEntryPath = 'dev/functions/index.ts',
+): Promise<void> {
   const address = getEmulatorAddress();
   const { metro, preview, ...backendPorts } = address.ports;
   requireEmulatorTools();
   await requireFreePorts(getBindHost(address), Object.values(backendPorts));
-  await buildDevFunctions();
+  await buildDevFunctions(functionsEntryPath);
   startDevServer(address, onMail);
 
   const emulators = startProcess(

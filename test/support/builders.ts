@@ -1,14 +1,22 @@
 import { randomBytes } from 'node:crypto';
+import type { Coordinates } from '@domain/geo/coordinates';
+import type { PostFormValues } from '@domain/postSchema';
+import type { ProfileFormValues } from '@domain/profileSchema';
 
-export function createTestId() {
+type LocationChoice = NonNullable<ProfileFormValues['location']>;
+
+export function createTestId(): string {
   return randomBytes(10).toString('hex');
 }
 
-export function createTestHandle(prefix = 'user') {
+export function createTestHandle(prefix = 'user'): string {
   return `${prefix}_${createTestId().slice(0, 8)}`;
 }
 
-export function buildLocationChoice(point, precision = 'approximate') {
+export function buildLocationChoice(
+  point: Coordinates,
+  precision: LocationChoice['precision'] = 'approximate',
+): LocationChoice {
   const { lat, lng } = point;
   return {
     precision,
@@ -18,7 +26,10 @@ export function buildLocationChoice(point, precision = 'approximate') {
 }
 
 /** Valid ProfileFormValues at `point`. */
-export function buildProfileValues(point, overrides = {}) {
+export function buildProfileValues(
+  point: Coordinates,
+  overrides: Partial<ProfileFormValues> = {},
+): ProfileFormValues {
   return {
     type: 'musician',
     name: 'Ana Souza',
@@ -42,7 +53,7 @@ export function buildProfileValues(point, overrides = {}) {
 }
 
 /** Valid PostFormValues. */
-export function buildPostValues(overrides = {}) {
+export function buildPostValues(overrides: Partial<PostFormValues> = {}): PostFormValues {
   return {
     category: 'service_offer',
     title: 'Piano lessons',
