@@ -68,9 +68,9 @@ export default function ListScreen<T>({
             {!!listHeader && <View style={styles.listHeader}>{listHeader}</View>}
           </>
         }
+        ListEmptyComponent={<View>{renderPlaceholder()}</View>}
         ListFooterComponent={
           <>
-            {list.items.length === 0 && renderPlaceholder()}
             <NextPageStatus list={list} />
             {listFooter}
           </>

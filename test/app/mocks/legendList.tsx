@@ -14,6 +14,7 @@ export function LegendList({
   keyExtractor,
   renderItem,
   ListHeaderComponent,
+  ListEmptyComponent,
   ListFooterComponent,
   ...scrollProps
 }) {
@@ -21,6 +22,7 @@ export function LegendList({
   return (
     <ScrollView testID="list" {...scrollProps}>
       {ListHeaderComponent}
+      {data.length === 0 && ListEmptyComponent}
       {data.map((item, index) => (
         <Fragment key={keyExtractor(item, index)}>{renderItem({ item, index })}</Fragment>
       ))}
