@@ -26,6 +26,7 @@ export default function PostCard({ post }: { post: Post }): ReactElement {
   const getDistanceLabel = useDistanceLabel();
   const labels = usePostLabels(post);
   const origin = joinDetails(getDistanceLabel(post), labels.age);
+  const eventDate = joinDetails(labels.eventDay, labels.eventTime);
   const requirements = joinDetails(
     ...post.instruments.map((instrument) => t(`catalog.instrument.${instrument}`)),
     ...post.genres.map((genre) => t(`catalog.genre.${genre}`)),
@@ -37,7 +38,7 @@ export default function PostCard({ post }: { post: Post }): ReactElement {
     post.author.name,
     origin,
     labels.price,
-    labels.eventDate,
+    eventDate,
     requirements,
     labels.interests,
     labels.comments,
@@ -52,7 +53,7 @@ export default function PostCard({ post }: { post: Post }): ReactElement {
         <View style={styles.header}>
           <Avatar profile={post.author} size="small" />
           <View style={styles.author}>
-            <AppText variant="headline" numberOfLines={1}>
+            <AppText variant="headline" numberOfLines={2}>
               {post.author.name}
             </AppText>
             <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
@@ -73,7 +74,7 @@ export default function PostCard({ post }: { post: Post }): ReactElement {
             </AppText>
           )}
           <PostPrice post={post} />
-          {!!labels.eventDate && <PostCardDetail icon="calendar" text={labels.eventDate} />}
+          {!!eventDate && <PostCardDetail icon="calendar" text={eventDate} />}
           {!!requirements && <PostCardDetail icon="music" text={requirements} />}
         </View>
         {!!(labels.interests ?? labels.comments) && (
@@ -93,6 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
   author: { flex: 1 },
   category: { maxWidth: '40%' },
-  summary: { gap: spacing.xs },
+  summary: { gap: 6 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 }));

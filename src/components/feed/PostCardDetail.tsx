@@ -9,8 +9,8 @@ type Props = { icon: IconName; text: string };
 export default function PostCardDetail({ icon, text }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <AppIcon name={icon} size={18} color="onSurfaceVariant" />
-      <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
+      <AppIcon name={icon} size={20} color="onSurfaceVariant" />
+      <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={2} style={styles.text}>
         {text}
       </AppText>
     </View>
@@ -18,6 +18,6 @@ export default function PostCardDetail({ icon, text }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
   text: { flexShrink: 1 },
 });

@@ -8,7 +8,8 @@ import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 
 type Props = {
   profile: Profile | null;
-  /** Buttons at the end of the row. */ children?: ReactNode;
+  /** Buttons at the end of the row. */
+  children?: ReactNode;
 };
 
 export default function MemberRow({ profile, children }: Props): ReactElement {

@@ -23,7 +23,11 @@ function getInactiveReason(post: Post, now: EpochMs): keyof typeof INACTIVE_REAS
   return isEventPast(post, now) ? 'past' : null;
 }
 
-type Props = { post: Post; /** For a list with several authors. */ hasAuthor?: boolean };
+type Props = {
+  post: Post;
+  /** For a list with several authors. */
+  hasAuthor?: boolean;
+};
 
 /** A row that opens `post`, and says so when it has expired, been filled or hidden, or passed. */
 export default function PostTimelineEntry({ post, hasAuthor = false }: Props): ReactElement {
@@ -33,10 +37,10 @@ export default function PostTimelineEntry({ post, hasAuthor = false }: Props): R
   const inactiveReason = getInactiveReason(post, useNow());
   const label = inactiveReason
     ? joinDetails(t(`feed.inactiveReason.${inactiveReason}`), labels.category)
-    : joinDetails(labels.category, labels.eventDate ? null : labels.age);
+    : joinDetails(labels.category, labels.eventDay ?? labels.age);
   const subtitle = hasAuthor
-    ? joinDetails(post.author.name, labels.eventDate, labels.price)
-    : joinDetails(labels.eventDate, labels.price, labels.interests, labels.comments);
+    ? joinDetails(post.author.name, labels.price)
+    : joinDetails(labels.price, labels.interests, labels.comments);
 
   return (
     <TimelineEntry

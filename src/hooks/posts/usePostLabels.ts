@@ -7,7 +7,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 type PostLabels = {
   category: string;
   age: string;
-  eventDate: string | null;
+  eventDay: string | null;
   eventTime: string | null;
   /** After the discount, with its unit. */
   price: string | null;
@@ -18,7 +18,7 @@ type PostLabels = {
 /** The short texts from which the lists build a post's row. */
 export function usePostLabels(post: Post): PostLabels {
   const { t } = useTranslation();
-  const { formatClockTime, formatEventDate, formatPrice, formatRelativeAge } = useFormatters();
+  const { formatClockTime, formatEventDay, formatPrice, formatRelativeAge } = useFormatters();
   const { eventAt, price, priceUnit, interestCount, commentCount } = post;
   const timeZone = post.eventTimeZone ?? undefined;
 
@@ -33,7 +33,7 @@ export function usePostLabels(post: Post): PostLabels {
   return {
     category: t(`catalog.postCategory.${post.category}`),
     age: formatRelativeAge(post.createdAt),
-    eventDate: eventAt === null ? null : formatEventDate(eventAt, timeZone),
+    eventDay: eventAt === null ? null : formatEventDay(eventAt, timeZone),
     eventTime: eventAt === null ? null : formatClockTime(eventAt, timeZone),
     price: price === null ? null : formatFinalPrice(price),
     interests: interestCount > 0 ? t('feed.interestCount', { count: interestCount }) : null,

@@ -148,6 +148,7 @@ describe('Network', () => {
     const post = await publishTestPost(author, { title: 'Post 0' });
     // The stride alternates consecutive posts among the three queries of at most 30 ids.
     await storeOlderPosts(post, 29, (index) => ({ profileId: connectedIds[(index * 31) % 70] }));
+    // From here Nearby is empty, so every row comes from the Network segment.
     await updateStoredDocument(`profiles/${viewer.id}`, moveNorth(viewer, 120));
     await openFeed();
     await openNetworkSegment();
