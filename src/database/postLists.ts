@@ -1,12 +1,4 @@
-import {
-  collection,
-  limit,
-  query,
-  Timestamp,
-  where,
-  type Firestore,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import { collection, limit, query, Timestamp, where, type Firestore } from 'firebase/firestore';
 import { NEWEST_FIRST, type SortKey } from '@domain/feed/feedOrder';
 import {
   readFeedPage,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { createDateFormatters, type DateFormatters } from '@/utils/dateFormat';
 import { formatCurrency } from '@/utils/priceFormat';
 
@@ -17,7 +17,7 @@ type Formatters = DateFormatters & {
 export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
-  const now = useNow();
+  const now = useCurrentTime();
   return {
     ...createDateFormatters({ language, t, now }),
     formatPrice: (priceCents, currency) =>

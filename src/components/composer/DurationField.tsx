@@ -7,14 +7,14 @@ import { calculateExpiry } from '@domain/postDuration';
 import SectionLabel from '@/components/ui/SectionLabel';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import type { PostFormControl } from '@/hooks/composer/useDraftForm';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/i18n/useFormatters';
 
 export default function DurationField({ control }: { control: PostFormControl }): ReactElement {
   const { t } = useTranslation();
   const { formatLocalDate } = useFormatters();
   const { value, onChange } = useController({ control, name: 'durationDays' }).field;
-  const date = formatLocalDate(calculateExpiry(value, useNow()));
+  const date = formatLocalDate(calculateExpiry(value, useCurrentTime()));
   const options = POST_DURATIONS_DAYS.map((days) => ({
     value: days,
     label: t('composer.duration.days', { days }),

@@ -12,7 +12,7 @@ import FieldMessage from '@/components/ui/FieldMessage';
 import IconButton from '@/components/ui/IconButton';
 import SectionLabel from '@/components/ui/SectionLabel';
 import { useServices } from '@/contexts/ServicesContext';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useValidationMessage } from '@/i18n/useValidationMessage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -35,7 +35,7 @@ export default function EventDateField({ form, isRequired }: Props): ReactElemen
   const { DateTimePicker } = useServices();
   const { formatEventDate } = useFormatters();
   const getValidationMessage = useValidationMessage();
-  const now = useNow();
+  const now = useCurrentTime();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { control, setValue } = form;
   const timeZone = useWatch({ control, name: 'eventTimeZone' });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { calculateExpiry, findDurationCovering } from '@domain/postDuration';
 import Banner from '@/components/ui/Banner';
 import type { PostFormControl } from '@/hooks/composer/useDraftForm';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { PostDraft } from '@/services/drafts/postDraft';
 
@@ -14,7 +14,7 @@ type Props = { control: PostFormControl; editedPost: PostDraft['editedPost'] };
 export default function ExpiryWarning({ control, editedPost }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { formatLocalDate } = useFormatters();
-  const now = useNow();
+  const now = useCurrentTime();
   const eventAt = useWatch({ control, name: 'eventAt' });
   const { value: durationDays, onChange } = useController({ control, name: 'durationDays' }).field;
   const expiresAt = editedPost?.expiresAt ?? calculateExpiry(durationDays, now);

@@ -17,7 +17,7 @@ import VideoThumbnails from '@/components/videos/VideoThumbnails';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { spacing } from '@/theme/spacing';
 import AuthorActions from './AuthorActions';
 import PostEventDate from './PostEventDate';
@@ -27,7 +27,7 @@ import VisitorActions from './VisitorActions';
 
 export default function PostContent({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useCurrentTime();
   const switchProfile = useSwitchProfile();
   const getDistanceLabel = useDistanceLabel();
   const isAuthor = useActiveProfile().id === post.profileId;

@@ -7,7 +7,7 @@ import { joinDetails } from '@/components/map/describeProfile';
 import TimelineEntry from '@/components/ui/TimelineEntry';
 import { useOpenPost } from '@/hooks/posts/useOpenPost';
 import { usePostLabels } from '@/hooks/posts/usePostLabels';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ColorName } from '@/theme/colors';
 
 const INACTIVE_REASON_COLORS = {
@@ -34,7 +34,7 @@ export default function PostTimelineEntry({ post, hasAuthor = false }: Props): R
   const { t } = useTranslation();
   const openPost = useOpenPost();
   const labels = usePostLabels(post);
-  const inactiveReason = getInactiveReason(post, useNow());
+  const inactiveReason = getInactiveReason(post, useCurrentTime());
   const label = inactiveReason
     ? joinDetails(t(`feed.inactiveReason.${inactiveReason}`), labels.category)
     : joinDetails(labels.category, labels.eventDay ?? labels.age);

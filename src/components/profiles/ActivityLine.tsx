@@ -5,7 +5,7 @@ import { getActivityPeriod } from '@domain/activity';
 import type { Profile } from '@domain/profile';
 import { joinDetails } from '@/components/map/describeProfile';
 import AppText from '@/components/ui/AppText';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
@@ -17,7 +17,7 @@ export default function ActivityLine({ profile, hasLevel = false }: Props): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { level, commitment, lastActiveAt } = profile;
-  const activityPeriod = getActivityPeriod(lastActiveAt, useNow());
+  const activityPeriod = getActivityPeriod(lastActiveAt, useCurrentTime());
   const text = joinDetails(
     activityPeriod && t(`profiles.activity.${activityPeriod}`),
     hasLevel && level && t(`catalog.skillLevel.${level}`),

@@ -7,7 +7,7 @@ import type { Profile } from '@domain/profile';
 import { separateClusters } from '@/components/map/separateClusters';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import { useAccountData } from '@/contexts/SessionContext';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { MapMarker } from '@/services/mapView';
 import { useProfileFilters } from './useProfileFilters';
 
@@ -54,7 +54,7 @@ function buildClusterMarker({ id, point, members }: Cluster<Profile>, t: TFuncti
 /** Own markers come from the session, so they are right while search results are still cached. */
 export function useMapMarkers(profiles: Profile[], zoom: number): MapMarkers {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useCurrentTime();
   const [filters] = useProfileFilters();
   const ownProfiles = useAccountData().profiles.filter(
     (profile) =>

@@ -10,7 +10,7 @@ import { MINUTE_MS, type EpochMs } from '@domain/time';
 import type { ListState } from '@/components/ui/listState';
 import { useInfiniteListState } from '@/hooks/queries/useInfiniteListState';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { POST_LISTS_KEY } from './postQueries';
 
 /** A background refetch reads every loaded page again, so a longer list gets one less often. */
@@ -49,7 +49,7 @@ export function usePostList<Cursor>({
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isProfileVisible = useIsProfileVisible();
-  const now = useNow();
+  const now = useCurrentTime();
 
   const options = infiniteQueryOptions({
     queryKey: [...POST_LISTS_KEY, ...listKey],

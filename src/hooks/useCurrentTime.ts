@@ -12,6 +12,6 @@ function getEndOfMinute(): EpochMs {
 }
 
 /** The current time for rendering. It changes once a minute. */
-export function useNow(): EpochMs {
+export function useCurrentTime(): EpochMs {
   return useSyncExternalStore(subscribeToMinutes, getEndOfMinute);
 }
