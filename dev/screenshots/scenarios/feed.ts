@@ -7,6 +7,7 @@ const CACHE_SAVE_MS = 1500;
 
 async function waitForPosts(page: Page): Promise<void> {
   await page.getByRole('button', { name: /\d km/ }).first().waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
 }
 
 async function selectChip(page: Page, name: string): Promise<void> {
