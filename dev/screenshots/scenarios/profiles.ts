@@ -65,7 +65,7 @@ export default [
       await waitForText(page, 'Retry');
       await captureScreen('profiles/error');
       await openPath('/me');
-      await waitForText(page, 'Retry');
+      await waitForText(page, 'Offline');
       await captureScreen('profiles/me-offline');
     },
   },

@@ -17,7 +17,7 @@ import { useDraftForm } from '@/hooks/composer/useDraftForm';
 import { useDraftProperty } from '@/hooks/composer/useDraftProperty';
 import { useDraftPublication } from '@/hooks/composer/useDraftPublication';
 import { useDraftSubmission, type ComposerSection } from '@/hooks/composer/useDraftSubmission';
-import { useSectionScrolling } from '@/hooks/composer/useSectionScrolling';
+import { useSectionScrolling } from '@/hooks/useSectionScrolling';
 import { getDraftKind, type PostDraft } from '@/services/drafts/postDraft';
 import { spacing } from '@/theme/spacing';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';

@@ -39,7 +39,7 @@ export default function AvatarField(): ReactElement {
         <Button
           variant="secondary"
           isCompact
-          icon="camera"
+          icon={value ? undefined : 'camera'}
           label={value ? t('profileForm.photo.change') : t('profileForm.photo.add')}
           isLoading={!!pendingUri}
           isDisabled={!canWrite}

@@ -17,6 +17,7 @@ export default function DetailFields(): ReactElement {
   const { control } = useFormContext<ProfileFormValues>();
   const { errors } = useFormState({ control, name: 'openingHours' });
   const isBusiness = isBusinessType(useWatch({ control, name: 'type' }));
+  const hasVideoLinks = useWatch({ control, name: 'youtubeLinks' }).length > 0;
   return (
     <>
       <FieldAnchor name="bio">
@@ -34,7 +35,7 @@ export default function DetailFields(): ReactElement {
         />
       </FieldAnchor>
       <FieldAnchor name="youtubeLinks">
-        <SectionLabel label={t('profileForm.videos')} />
+        {!hasVideoLinks && <SectionLabel label={t('profileForm.videos')} />}
         <YouTubeLinksField control={control} name="youtubeLinks" />
       </FieldAnchor>
       {!isBusiness && <AvailabilityFields />}

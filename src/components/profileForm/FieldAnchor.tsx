@@ -4,7 +4,7 @@ import type { ProfileFieldName } from '@domain/profileFormValues';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
 import { spacing } from '@/theme/spacing';
 
-export type RegisterAnchor = (name: ProfileFieldName, view: View | null) => void;
+type RegisterAnchor = (name: ProfileFieldName, view: View | null) => void;
 
 export const FieldAnchorContext = createContext<RegisterAnchor | null>(null);
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ProfileFieldName } from '@domain/profileFormValues';
 import AppIcon from '@/components/ui/AppIcon';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
@@ -11,9 +12,9 @@ import FormScreen from '@/components/ui/FormScreen';
 import ListRow from '@/components/ui/ListRow';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { AVATAR_UPLOAD_KEY } from '@/hooks/profileForm/useAvatarUpload';
-import { useErrorScrolling } from '@/hooks/profileForm/useErrorScrolling';
 import { useProfileForm, type ProfileFormOptions } from '@/hooks/profileForm/useProfileForm';
 import { useCanWrite } from '@/hooks/session/useCanWrite';
+import { useSectionScrolling } from '@/hooks/useSectionScrolling';
 import { spacing } from '@/theme/spacing';
 import AvatarField from './AvatarField';
 import DetailFields from './DetailFields';
@@ -29,10 +30,11 @@ type Props = ProfileFormOptions & { header: ScreenHeaderProps };
 export default function ProfileEditor({ header, ...formOptions }: Props): ReactElement {
   const { t } = useTranslation();
   const { profileId, isNewProfile } = formOptions;
-  const { scrollRef, contentRef, registerAnchor, scrollToFirstField } = useErrorScrolling();
+  const { scrollRef, contentRef, registerSection, scrollToSection } =
+    useSectionScrolling<ProfileFieldName>();
   const { form, isSaving, saveErrorMessage, submitForm } = useProfileForm(
     formOptions,
-    scrollToFirstField,
+    scrollToSection,
   );
   const canWrite = useCanWrite();
   const isUploadingAvatar = useIsMutating({ mutationKey: AVATAR_UPLOAD_KEY }) > 0;
@@ -52,7 +54,7 @@ export default function ProfileEditor({ header, ...formOptions }: Props): ReactE
 
   return (
     <FormProvider {...form}>
-      <FieldAnchorContext value={registerAnchor}>
+      <FieldAnchorContext value={registerSection}>
         <FormScreen {...header} headerVariant="compact" scrollRef={scrollRef} footer={footer}>
           <View ref={contentRef} collapsable={false} style={styles.fields}>
             <AvatarField />
@@ -79,4 +81,4 @@ export default function ProfileEditor({ header, ...formOptions }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.xl } });
+const styles = StyleSheet.create({ fields: { gap: spacing.xl, marginTop: spacing.sm } });

@@ -9,6 +9,8 @@ import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { spacing } from '@/theme/spacing';
 import ActivityLine from './ActivityLine';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export default function ProfileHeading({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const getDistanceLabel = useDistanceLabel();
@@ -17,7 +19,7 @@ export default function ProfileHeading({ profile }: { profile: Profile }): React
     `@${profile.handle}`,
     t(`catalog.profileType.${profile.type}`),
     profile.city,
-    hasDistance && getDistanceLabel(profile),
+    hasDistance && getDistanceLabel(profile).replace(' ', NO_BREAK_SPACE),
   );
   return (
     <View style={styles.heading}>

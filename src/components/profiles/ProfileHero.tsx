@@ -7,6 +7,7 @@ import { getProfileGroup } from '@domain/catalog';
 import Avatar, { type AvatarProfile } from '@/components/ui/Avatar';
 import { MIN_TOUCH_SIZE, useScreenGutter } from '@/theme/layout';
 import { PROFILE_MARKER_COLORS } from '@/theme/profileColors';
+import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
 import { useThemeColors } from '@/theme/useThemeColors';
 
@@ -14,7 +15,7 @@ const HEADER_CLEARANCE = MIN_TOUCH_SIZE + spacing.xl;
 
 /** The avatar over a blurred copy of itself that fades into the screen's background. */
 export default function ProfileHero({ profile }: { profile: AvatarProfile }): ReactElement {
-  const { background } = useThemeColors();
+  const { background, outlineFloating } = useThemeColors();
   const paddingTop = useSafeAreaInsets().top + HEADER_CLEARANCE;
   const paddingHorizontal = useScreenGutter();
   const backgroundColor = PROFILE_MARKER_COLORS[getProfileGroup(profile.type)];
@@ -25,9 +26,10 @@ export default function ProfileHero({ profile }: { profile: AvatarProfile }): Re
           aria-hidden
           source={profile.avatarUrl}
           recyclingKey={profile.avatarUrl}
-          blurRadius={12}
+          contentFit="fill"
+          blurRadius={48}
           cachePolicy="memory-disk"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.photo]}
         />
       )}
       {/* The top stop is not transparent, so that the status bar is legible over any photo. */}
@@ -35,9 +37,16 @@ export default function ProfileHero({ profile }: { profile: AvatarProfile }): Re
         colors={[`${background}59`, `${background}A6`, background]}
         style={StyleSheet.absoluteFill}
       />
-      <Avatar profile={profile} size="hero" />
+      <View style={[styles.ring, { backgroundColor: outlineFloating }]}>
+        <Avatar profile={profile} size="hero" />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hero: { overflow: 'hidden', paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden', paddingBottom: 2 },
+  // The type's colour shows through, so that a dark or grey photo still tints the header.
+  photo: { opacity: 0.8 },
+  ring: { alignSelf: 'flex-start', padding: 3, borderRadius: radii.capsule },
+});

@@ -1,10 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useForm, useFormState, type DefaultValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldErrors,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { findRefusedProfileField } from '@domain/profileFormValues';
+import { findRefusedProfileField, type ProfileFieldName } from '@domain/profileFormValues';
 import { profileFieldsSchema, type ProfileFormValues } from '@domain/profileSchema';
 import { useSession } from '@/contexts/SessionContext';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
@@ -12,6 +18,18 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useErrorMessage } from '@/i18n/errorMessages';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { useSaveProfile } from './useSaveProfile';
+
+/** The fields that can be invalid, from the top of the form to its bottom. */
+const FIELD_ORDER: ProfileFieldName[] = [
+  'name',
+  'handle',
+  'location',
+  'address',
+  'bio',
+  'youtubeLinks',
+  'openingHours',
+  'whatsapp',
+];
 
 export type ProfileFormOptions = {
   profileId: string;
@@ -27,10 +45,10 @@ type ProfileForm = {
   submitForm: () => void;
 };
 
-/** `onFieldErrors` receives the fields that the schema or the server refused in a submission. */
+/** `scrollToField` receives the first field that the schema or the server refused. */
 export function useProfileForm(
   { profileId, isNewProfile, defaultValues }: ProfileFormOptions,
-  onFieldErrors: (fieldNames: string[]) => void,
+  scrollToField: (fieldName: ProfileFieldName) => void,
 ): ProfileForm {
   const { t } = useTranslation();
   const session = useSession();
@@ -65,14 +83,19 @@ export function useProfileForm(
       onError(error) {
         const fieldName = findRefusedProfileField(error, values);
         form.setError(fieldName ?? 'root', { type: 'server', message: getErrorMessage(error) });
-        if (fieldName) onFieldErrors([fieldName]);
+        if (fieldName) scrollToField(fieldName);
       },
     });
   }
 
+  function scrollToFirstError(fieldErrors: FieldErrors<ProfileFormValues>): void {
+    const fieldName = FIELD_ORDER.find((name) => name in fieldErrors);
+    if (fieldName) scrollToField(fieldName);
+  }
+
   function submitForm(): void {
     Keyboard.dismiss();
-    void form.handleSubmit(saveValues, (fieldErrors) => onFieldErrors(Object.keys(fieldErrors)))();
+    void form.handleSubmit(saveValues, scrollToFirstError)();
   }
 
   return {

@@ -5,6 +5,7 @@ export const enProfileForm = {
   editTitle: 'Edit profile',
   create: 'Create profile',
   deleteAccount: 'Delete account',
+  suspendedTitle: "Can't create a profile",
   limitTitle: 'Profile limit reached',
   discardTitle: 'Discard your changes?',
   discardMessage: "What you've entered here hasn't been saved.",
@@ -14,7 +15,7 @@ export const enProfileForm = {
     businesses: 'Music businesses',
     descriptions: {
       musician: 'Find a band, a jam or your next gig',
-      band: 'Recruit players and promote shows',
+      band: 'Find players and promote shows',
       studio: 'Rehearsal and recording rooms',
       school: 'Lessons and courses',
       luthier: 'Repairs, set-ups and builds',
@@ -39,7 +40,7 @@ export const enProfileForm = {
     searchTitle: 'Where are you based?',
     searchMessage: 'Type your city, or the closest one.',
     preview: 'Your pin, as others will see it',
-    privacy: 'Others see only an approximate pin, about 1 km from where you are.',
+    privacy: 'Others see only an approximate pin, not your exact spot.',
     precision: {
       city: 'Others see this pin near the city centre, and no distance.',
       approximate: 'Others see this pin, within about 1 km of you. Your exact spot stays private.',

@@ -7,6 +7,7 @@ export const ptBrProfileForm: typeof enProfileForm = {
   editTitle: 'Editar perfil',
   create: 'Criar perfil',
   deleteAccount: 'Excluir conta',
+  suspendedTitle: 'Não é possível criar um perfil',
   limitTitle: 'Limite de perfis atingido',
   discardTitle: 'Descartar as alterações?',
   discardMessage: 'O que você preencheu aqui ainda não foi salvo.',
@@ -41,7 +42,7 @@ export const ptBrProfileForm: typeof enProfileForm = {
     searchTitle: 'Onde você fica?',
     searchMessage: 'Digite sua cidade ou a mais próxima.',
     preview: 'Seu marcador, como os outros vão ver',
-    privacy: 'Os outros veem só um marcador aproximado, a cerca de 1 km de você.',
+    privacy: 'Os outros veem só um marcador aproximado, não seu local exato.',
     precision: {
       city: 'Os outros veem este marcador perto do centro, sem a distância.',
       approximate:

@@ -17,11 +17,11 @@ import { generateDocumentId } from '@/database/firestoreReads';
 export default function CreateProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { firestore } = useServices();
-  const profileCount = useAccountData().profiles.length;
+  const { account, profiles } = useAccountData();
   // One id for every attempt, so that a retry after a lost response creates no second profile.
   const [profileId] = useState(() => generateDocumentId(firestore));
   const [type, setType] = useState<ProfileType | null>(null);
-  const isFirstProfile = profileCount === 0;
+  const isFirstProfile = profiles.length === 0;
   const header: ScreenHeaderProps = isFirstProfile
     ? { navigationButton: 'none', headerActions: <AccountMenuButton /> }
     : { navigationButton: 'close' };
@@ -36,7 +36,18 @@ export default function CreateProfileScreen(): ReactElement {
       />
     );
   }
-  if (profileCount >= MAX_PROFILES_PER_ACCOUNT) {
+  if (account.status === 'suspended') {
+    return (
+      <ScrollScreen {...header}>
+        <EmptyView
+          icon="personOff"
+          title={t('profileForm.suspendedTitle')}
+          message={t('errors.ACCOUNT_SUSPENDED')}
+        />
+      </ScrollScreen>
+    );
+  }
+  if (profiles.length >= MAX_PROFILES_PER_ACCOUNT) {
     return (
       <ScrollScreen {...header}>
         <EmptyView

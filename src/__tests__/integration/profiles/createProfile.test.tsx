@@ -1,7 +1,7 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
 import { getApproximatePoint } from '@domain/geo/approximateLocation';
-import { readStoredDocument } from '@test/app/adminFirestore';
+import { readStoredDocument, updateStoredDocument } from '@test/app/adminFirestore';
 import { device } from '@test/app/device';
 import { fillField, pressControl } from '@test/app/interactions';
 import { dragMarker, findMarker } from '@test/app/map';
@@ -191,6 +191,15 @@ describe('without a profile', () => {
     await pressControl('More options');
     await pressControl(label);
   }
+
+  it('offers no form to a suspended account', async () => {
+    const account = await createTestAccount();
+    await updateStoredDocument(`accounts/${account.uid}`, { status: 'suspended' });
+
+    await renderApp({ account });
+
+    expect(await screen.findByText("Can't create a profile")).toBeOnTheScreen();
+  });
 
   it('offers sign-out', async () => {
     await pressAccountAction('Sign out');

@@ -1,6 +1,7 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { GENRES } from '@domain/catalog';
 import { updateStoredDocument } from '@test/app/adminFirestore';
 import { pressControl } from '@test/app/interactions';
 import { createTestProfile } from '@test/support/accounts';
@@ -56,6 +57,14 @@ describe("another account's profile", () => {
     await openProfile(await createBand({ availableDays: ['sat', 'tue'] }));
 
     expect(await screen.findByText('Tue, Sat')).toBeOnTheScreen();
+  });
+
+  it('shows the rest of a long tag list on "See all"', async () => {
+    await openProfile(await createBand({ genres: [...GENRES] }));
+
+    await pressControl('See all');
+
+    expect(await screen.findByText('Experimental')).toBeOnTheScreen();
   });
 
   it('lists its posts', async () => {
