@@ -74,7 +74,7 @@ export default function NotificationRow({ notification }: Props): ReactElement {
       <View style={styles.text}>
         <AppText variant={isRead ? 'subhead' : 'subheadBold'}>{title}</AppText>
         {!!excerpt && (
-          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={target?.post ? 1 : 2}>
             {excerpt}
           </AppText>
         )}
