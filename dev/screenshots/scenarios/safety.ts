@@ -74,7 +74,7 @@ export default [
       await captureScreen('safety/review-resolved');
       await pressButton(page, 'Undo');
       await waitForText(page, 'Hide content');
-      await pressButton(page, 'Back');
+      await openPath('/moderation');
       await page.getByRole('tab', { name: 'Blocked terms' }).click();
       await waitForText(page, 'pay to play');
       await captureScreen('safety/terms');

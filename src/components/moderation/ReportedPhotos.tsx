@@ -31,7 +31,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { gap: spacing.sm },
   photo: {
     width: 240,
-    height: 200,
+    height: 160,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceVariant,
   },

@@ -18,6 +18,8 @@ export const enSafety = {
   blocked: {
     title: 'Blocked profiles',
     subtitle: 'Blocked by {{name}}',
+    explanation:
+      "These profiles can't see or message {{name}}. Each of your profiles has its own list.",
     emptyTitle: 'Nobody is blocked',
     emptyMessage: 'To block someone, open the menu on their profile or in your chat with them.',
   },
@@ -44,8 +46,8 @@ export const enSafety = {
   },
   reason: { spam: 'Spam', offensive: 'Offensive', fraud: 'Fraud', other: 'Other' },
   reasonDetail: {
-    spam: 'Repeated, unwanted or not about music',
-    offensive: 'Harassment, threats, hate or sexual content',
+    spam: 'Repeated, unwanted or off-topic',
+    offensive: 'Abuse, threats or sexual content',
     fraud: 'A scam, a fake offer or impersonation',
     other: 'Something else that breaks the rules',
   },
@@ -61,7 +63,7 @@ export const enSafety = {
     },
     view: 'View',
     rules: 'Read the community rules',
-    appeal: 'Think this is a mistake? Contact us',
+    appeal: 'A mistake? Contact us',
     emptyTitle: 'Nothing is hidden',
     emptyMessage: 'If a moderator hides something of yours, it is listed here.',
   },

@@ -20,6 +20,8 @@ export const ptBrSafety: typeof enSafety = {
   blocked: {
     title: 'Perfis bloqueados',
     subtitle: 'Bloqueados por {{name}}',
+    explanation:
+      'Estes perfis não podem ver nem escrever para {{name}}. Cada perfil seu tem a própria lista.',
     emptyTitle: 'Ninguém bloqueado',
     emptyMessage: 'Para bloquear alguém, abra o menu no perfil ou na conversa com a pessoa.',
   },
@@ -46,8 +48,8 @@ export const ptBrSafety: typeof enSafety = {
   },
   reason: { spam: 'Spam', offensive: 'Ofensivo', fraud: 'Golpe', other: 'Outro' },
   reasonDetail: {
-    spam: 'Repetido, indesejado ou sem relação com música',
-    offensive: 'Assédio, ameaça, ódio ou conteúdo sexual',
+    spam: 'Repetido, indesejado ou fora do tema',
+    offensive: 'Abuso, ameaça ou conteúdo sexual',
     fraud: 'Fraude, oferta falsa ou identidade falsa',
     other: 'Outra coisa que viola as regras',
   },
@@ -63,7 +65,7 @@ export const ptBrSafety: typeof enSafety = {
     },
     view: 'Ver',
     rules: 'Ler as regras da comunidade',
-    appeal: 'Acha que foi um engano? Fale conosco',
+    appeal: 'Foi um engano? Fale conosco',
     emptyTitle: 'Nada foi ocultado',
     emptyMessage: 'Se a moderação ocultar algo seu, o aviso aparece aqui.',
   },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import BlockedProfileRow from '@/components/safety/BlockedProfileRow';
 import EmptyView from '@/components/ui/EmptyView';
+import FieldMessage from '@/components/ui/FieldMessage';
 import ListScreen from '@/components/ui/ListScreen';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { spacing } from '@/theme/spacing';
@@ -17,7 +18,10 @@ export default function BlockedProfilesScreen(): ReactElement {
       list={{ items: [...blockedIds].reverse() }}
       getItemKey={(profileId) => profileId}
       renderItem={(profileId) => <BlockedProfileRow profileId={profileId} />}
-      itemGap={spacing.xs}
+      itemGap={spacing.sm}
+      listFooter={
+        blockedIds.length > 0 && <FieldMessage hint={t('safety.blocked.explanation', { name })} />
+      }
       emptyView={
         <EmptyView
           icon="block"
