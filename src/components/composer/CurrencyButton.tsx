@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { removeDuplicates } from '@domain/arrays';
 import { CURRENCY_CODES, getCountryCurrency } from '@domain/currency';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
 import AppText from '@/components/ui/AppText';
-import ChipGroup from '@/components/ui/ChipGroup';
 import SectionLabel from '@/components/ui/SectionLabel';
+import SelectableChip from '@/components/ui/SelectableChip';
 import Sheet from '@/components/ui/Sheet';
 import { spacing } from '@/theme/spacing';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
@@ -35,8 +35,20 @@ export default function CurrencyButton({ value, countryCode, onChange }: Props):
   }
 
   function renderChips(codes: string[]): ReactElement {
-    const options = codes.map((code) => ({ value: code, label: code }));
-    return <ChipGroup options={options} value={value} onChange={selectCurrency} />;
+    return (
+      <View style={styles.grid}>
+        {codes.map((code) => (
+          <View key={code} style={styles.cell}>
+            <SelectableChip
+              role="radio"
+              label={code}
+              isSelected={code === value}
+              onPress={() => selectCurrency(code)}
+            />
+          </View>
+        ))}
+      </View>
+    );
   }
 
   return (
@@ -67,5 +79,7 @@ export default function CurrencyButton({ value, countryCode, onChange }: Props):
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  cell: { minWidth: '25%', paddingHorizontal: spacing.xs },
   sectionLabel: { marginTop: spacing.lg, marginBottom: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { MAX_POST_PHOTOS } from '@domain/limits';
 import { useAnnouncement } from '@/components/ui/accessibility';
 import ActionMenuSheet from '@/components/ui/ActionMenuSheet';
@@ -16,13 +16,20 @@ import { usePhotoActions } from '@/hooks/composer/usePhotoActions';
 import { getDraftPhotoUri } from '@/services/drafts/draftMedia';
 import type { DraftPhoto, PostDraft } from '@/services/drafts/postDraft';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useScreenGutter } from '@/theme/layout';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
 import { useThemeColors } from '@/theme/useThemeColors';
 import PhotoTile from './PhotoTile';
 
-/** Four tiles fit in a row from a screen width of 360. */
-const TILE_SIZE = 76;
+const MIN_TILE_SIZE = 76;
+
+/** The size at which a whole number of tiles fills a row. */
+function useTileSize(): number {
+  const rowWidth = useWindowDimensions().width - 2 * useScreenGutter() + spacing.sm;
+  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + spacing.sm));
+  return Math.floor(rowWidth / columnCount) - spacing.sm;
+}
 
 type Props = { draft: PostDraft; addition: PhotoAddition; isPublishing: boolean };
 
@@ -35,6 +42,8 @@ export default function PhotosField({ draft, addition, isPublishing }: Props): R
   const isUnsent = useDraftProperty(draft.id, 'isUnsent');
   const getPhotoActions = usePhotoActions(draft, photos);
   const [menu, setMenu] = useState({ photoIndex: 0, isVisible: false });
+  const tileSize = useTileSize();
+  const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];
   const menuPhoto = photos[menu.photoIndex];
   const notice = addition.notices.join(' ');
   useAnnouncement(notice);
@@ -66,11 +75,11 @@ export default function PhotosField({ draft, addition, isPublishing }: Props): R
             actions={getPhotoActions(photo)}
             isDisabled={isPublishing}
             onPress={() => setMenu({ photoIndex: index, isVisible: true })}
-            style={styles.tile}
+            style={tileStyle}
           />
         ))}
         {Array.from({ length: addition.pendingCount }, (_, index) => (
-          <View key={index} style={styles.tile}>
+          <View key={index} style={tileStyle}>
             <ActivityIndicator
               accessibilityLabel={t('composer.photos.preparing')}
               color={colors.onSurfaceVariant}
@@ -82,7 +91,7 @@ export default function PhotosField({ draft, addition, isPublishing }: Props): R
             accessibilityLabel={t('composer.photos.add')}
             disabled={isPublishing || addition.isAdding}
             onPress={addition.addPhotos}
-            style={[styles.tile, styles.addTile]}
+            style={[tileStyle, styles.addTile]}
           >
             {addition.isAdding ? (
               <ActivityIndicator aria-hidden color={colors.primary} />
@@ -114,8 +123,6 @@ const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

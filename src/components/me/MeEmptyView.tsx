@@ -8,7 +8,7 @@ import Card from '@/components/ui/Card';
 import { useAccountData } from '@/contexts/SessionContext';
 import { spacing } from '@/theme/spacing';
 
-type Props = { segment: 'active' | 'expired' | 'interested' };
+type Props = { segment: 'active' | 'expired' | 'drafts' | 'interested' };
 
 /** A card, because EmptyView's illustration would push the button under the tab capsule. */
 export default function MeEmptyView({ segment }: Props): ReactElement {
@@ -24,7 +24,7 @@ export default function MeEmptyView({ segment }: Props): ReactElement {
           {t(`profiles.me.empty.${segment}.message`)}
         </AppText>
       </View>
-      {segment === 'active' && canPost && (
+      {(segment === 'active' || segment === 'drafts') && canPost && (
         <Button
           isCompact
           icon="add"

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm, type Control, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { hasEventDate, isEventDateAllowed } from '@domain/post';
@@ -7,6 +8,7 @@ import type { EpochMs } from '@domain/time';
 import { useServices } from '@/contexts/ServicesContext';
 import { saveDraft } from '@/services/drafts/draftStorage';
 import type { PostDraft } from '@/services/drafts/postDraft';
+import { isDraftPublishing } from './useDraftPublication';
 
 export type PostFormControl = Control<PostFormValues>;
 
@@ -28,6 +30,7 @@ function createPostResolver(savedEventAt: EpochMs | null): Resolver<PostFormValu
 /** The post's form. It saves the draft for every change. */
 export function useDraftForm(initialDraft: PostDraft): UseFormReturn<PostFormValues> {
   const { localStore } = useServices();
+  const queryClient = useQueryClient();
   const form = useForm<PostFormValues>({
     defaultValues: initialDraft.values,
     resolver: createPostResolver(initialDraft.editedPost?.eventAt ?? null),
@@ -46,13 +49,15 @@ export function useDraftForm(initialDraft: PostDraft): UseFormReturn<PostFormVal
         const json = JSON.stringify(values);
         if (json === savedJson) return;
         savedJson = json;
-        // Retry must not publish values that the user has not submitted.
-        saveDraft(localStore, initialDraft, { values: JSON.parse(json), isUnsent: false });
+        // Retry must not publish values that the user has not submitted. A running attempt stays
+        // unsent, because autocorrect can change a field while Publish closes the keyboard.
+        const isUnsent = isDraftPublishing(queryClient, initialDraft.id);
+        saveDraft(localStore, initialDraft, { values: JSON.parse(json), isUnsent });
         if (name === 'price') void trigger('discountPct');
         if (name === 'category') clearErrors('eventAt');
       },
     });
-  }, [subscribe, trigger, clearErrors, localStore, initialDraft]);
+  }, [subscribe, trigger, clearErrors, localStore, queryClient, initialDraft]);
 
   return form;
 }

@@ -1,4 +1,9 @@
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
@@ -17,13 +22,21 @@ type DraftPublication = {
   error: unknown;
 };
 
+function getPublicationKey(draftId: string): string[] {
+  return ['publishDraft', draftId];
+}
+
+export function isDraftPublishing(queryClient: QueryClient, draftId: string): boolean {
+  return queryClient.isMutating({ mutationKey: getPublicationKey(draftId) }) > 0;
+}
+
 /** An attempt outlives the screen that started it, and every caller with `draftId` sees its state. */
 export function useDraftPublication(draftId: string): DraftPublication {
   const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   const accountId = useAccountData().account.id;
-  const mutationKey = ['publishDraft', draftId];
+  const mutationKey = getPublicationKey(draftId);
   const attempt = useMutationState({ filters: { mutationKey } }).at(-1);
   const { mutateAsync } = useMutation({
     mutationKey,
@@ -40,7 +53,7 @@ export function useDraftPublication(draftId: string): DraftPublication {
 
   return {
     publish(draft, onError) {
-      if (queryClient.isMutating({ mutationKey }) === 0) mutateAsync(draft).catch(onError);
+      if (!isDraftPublishing(queryClient, draftId)) mutateAsync(draft).catch(onError);
     },
     isPublishing: attempt?.status === 'pending',
     isPublished: attempt?.status === 'success',

@@ -28,8 +28,6 @@ export const enComposer = {
   draftSaved: 'Draft saved',
   draftKept: 'Draft saved. Find it on the Me tab.',
   draftsHint: 'Drafts are kept on this phone until you sign out.',
-  noDraftsTitle: 'No drafts',
-  noDraftsMessage: 'A post you start is saved here as you type.',
   untitled: 'Untitled',
   retry: 'Retry',
   interrupted: 'Your draft is safe. Try again.',

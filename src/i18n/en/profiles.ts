@@ -55,6 +55,10 @@ export const enProfiles = {
         title: 'No expired posts',
         message: 'When a post runs out it waits here, ready to renew.',
       },
+      drafts: {
+        title: 'No drafts',
+        message: 'A post you start is saved here as you type.',
+      },
       interested: {
         title: 'Nothing marked yet',
         message: 'Tap Interested on a post to keep it here.',

@@ -15,7 +15,7 @@ export const ptBrComposer: typeof enComposer = {
     discardMessage: 'Você vai perder o que escreveu. As fotos continuam na sua galeria.',
   },
   edit: {
-    title: 'Editar anúncio',
+    title: 'Editar',
     submit: 'Salvar como {{name}}',
     sending: 'Salvando…',
     sent: 'Alterações salvas',
@@ -30,8 +30,6 @@ export const ptBrComposer: typeof enComposer = {
   draftSaved: 'Rascunho salvo',
   draftKept: 'Rascunho salvo. Ele fica na aba Eu.',
   draftsHint: 'Os rascunhos ficam neste celular até você sair da conta.',
-  noDraftsTitle: 'Nenhum rascunho',
-  noDraftsMessage: 'O anúncio que você começar fica salvo aqui enquanto você digita.',
   untitled: 'Sem título',
   retry: 'Reenviar',
   interrupted: 'Seu rascunho está salvo. Tente de novo.',

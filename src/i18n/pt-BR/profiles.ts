@@ -62,6 +62,10 @@ export const ptBrProfiles: typeof enProfiles = {
         title: 'Nenhum anúncio expirado',
         message: 'Quando um anúncio vence, ele fica aqui para você renovar.',
       },
+      drafts: {
+        title: 'Nenhum rascunho',
+        message: 'O anúncio que você começar fica salvo aqui enquanto você digita.',
+      },
       interested: {
         title: 'Nada marcado ainda',
         message: 'Toque em Tenho interesse em um anúncio para guardá-lo aqui.',

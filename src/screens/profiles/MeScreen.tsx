@@ -50,7 +50,13 @@ export default function MeScreen(): ReactElement {
       getItemKey={(post) => post.id}
       renderItem={(post) => <PostTimelineEntry post={post} hasAuthor={segment === 'interested'} />}
       skeleton={<TimelineSkeleton />}
-      emptyView={segment === 'drafts' ? <DraftList /> : <MeEmptyView segment={segment} />}
+      emptyView={
+        segment === 'drafts' ? (
+          <DraftList emptyView={<MeEmptyView segment="drafts" />} />
+        ) : (
+          <MeEmptyView segment={segment} />
+        )
+      }
     />
   );
 }
