@@ -1,10 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import IconButton from '@/components/ui/IconButton';
 import { canLoadNextPage, type ListState } from '@/components/ui/listState';
 import NextPageStatus from '@/components/ui/NextPageStatus';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useScreenGutter } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import MessageRow from './MessageRow';
@@ -19,12 +20,15 @@ type Props = {
 
 export default function MessageList({ list, listRef, onOpenMenu }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const gutter = useScreenGutter();
+  const [isScrolled, setIsScrolled] = useState(false);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement: viewport } = nativeEvent;
     const distanceFromEnd = contentSize.height - viewport.height - contentOffset.y;
+    setIsScrolled(contentOffset.y > 0);
     setIsFarFromEnd(distanceFromEnd > viewport.height / 2);
   }
 
@@ -36,6 +40,7 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
   const hasSpinner = list.hasNextPage && !list.isNextPageError;
   return (
     <>
+      <View style={[styles.rule, isScrolled && styles.visibleRule]} />
       <LegendList
         ref={listRef}
         testID="message-list"
@@ -69,7 +74,9 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   list: { flex: 1 },
+  rule: { height: 1 },
+  visibleRule: { backgroundColor: colors.outlineVariant },
   scrollButton: { position: 'absolute', bottom: spacing.md },
-});
+}));

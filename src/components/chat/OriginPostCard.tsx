@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     padding: 10,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
   },
   thumbnail: {
     width: 44,

@@ -1,0 +1,194 @@
+import type { Page, Route } from 'playwright-core';
+import type { CallableName } from '@domain/callables';
+import { MINUTE_MS } from '@domain/time';
+import { getSeedId } from '../../seed/seedId';
+import { captureScreen as capturePage, PHONE_VIEWPORT } from '../captureScreen';
+import type { Scenario } from '../scenario';
+
+const LONG_PRESS = { delay: 900 };
+const FIRESTORE_PATTERN = /google\.firestore/;
+
+function getChatPath(handle: string): string {
+  return `/chat/${getSeedId(handle)}`;
+}
+
+async function sendMessage(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** Without `respond`, the request stays pending. */
+async function interceptCallable(
+  page: Page,
+  name: CallableName,
+  respond?: (route: Route) => Promise<void>,
+): Promise<void> {
+  await page.route(/\/api$/, (route) =>
+    route.request().postData()?.includes(name) ? respond?.(route) : route.fallback(),
+  );
+}
+
+/** Opens `path`, waits for `text` and captures the screen. */
+function createStaticScenario(
+  name: string,
+  {
+    path,
+    text,
+    isMainScreen,
+    ...options
+  }: Pick<Scenario, 'login' | 'language'> & {
+    path: string;
+    text: string | RegExp;
+    isMainScreen?: boolean;
+  },
+): Scenario {
+  return {
+    name,
+    login: 'nina',
+    ...options,
+    async run({ page, openPath, captureScreen }) {
+      // Keeps the demo data's unread messages for the other scenarios.
+      await interceptCallable(page, 'markConversationRead');
+      await openPath(path);
+      await page.getByText(text).last().waitFor();
+      await captureScreen(name, { isMainScreen });
+    },
+  };
+}
+
+export default [
+  createStaticScenario('chat/list', { path: '/chats', text: 'Maré Alta', isMainScreen: true }),
+  createStaticScenario('chat/list-empty', {
+    login: 'newcomer',
+    path: '/chats',
+    text: 'No chats yet',
+  }),
+  createStaticScenario('chat/list-long-text', {
+    login: 'longText',
+    language: 'pt-BR',
+    path: '/chats',
+    text: /^Orquestra/,
+    isMainScreen: true,
+  }),
+  createStaticScenario('chat/conversation', {
+    path: getChatPath('mare_alta'),
+    text: 'About this post',
+    isMainScreen: true,
+  }),
+  createStaticScenario('chat/long-text', {
+    login: 'longText',
+    language: 'pt-BR',
+    path: getChatPath('orquestra_mambembe_w'),
+    text: /^\d+:\d\d/,
+    isMainScreen: true,
+  }),
+  createStaticScenario('chat/new-from-post', {
+    login: 'bob',
+    path: `${getChatPath('estudio_aurora')}?postId=${getSeedId('rehearsal-room')}`,
+    text: 'About this post',
+    isMainScreen: true,
+  }),
+  createStaticScenario('chat/deleted-profile', {
+    path: getChatPath('caio_menezes'),
+    text: 'Deleted profile',
+  }),
+  createStaticScenario('chat/blocked', {
+    path: getChatPath('zeca_trovao'),
+    text: 'You blocked it',
+  }),
+  createStaticScenario('chat/suspended', {
+    login: 'suspended',
+    path: getChatPath('rafa_batera'),
+    text: 'Deposit first',
+  }),
+  {
+    name: 'chat/two-accounts',
+    login: 'nina',
+    async run({ page, openPath, captureScreen }) {
+      await openPath(getChatPath('bob_drums'));
+      const browser = page.context().browser();
+      if (!browser) throw new Error('page has no browser');
+      const bobPage = await browser.newPage({
+        viewport: PHONE_VIEWPORT,
+        timezoneId: 'America/Sao_Paulo',
+      });
+      await bobPage.goto(new URL(`${getChatPath('nina_keys')}?login=bob`, page.url()).href);
+
+      await sendMessage(page, 'Free on Thursday? The charts are at https://example.com/charts');
+      await bobPage.getByText('Free on Thursday?').last().waitFor();
+      await sendMessage(bobPage, 'I am! Brushes or sticks?');
+      await page.getByText('Brushes or sticks?').last().waitFor();
+      await sendMessage(page, 'Brushes. It’s a small room.');
+      await page.getByText('· Read').waitFor();
+      await captureScreen('chat/two-accounts-nina');
+      await capturePage(browser, bobPage, 'chat/two-accounts-bob');
+      await bobPage.close();
+    },
+  },
+  {
+    name: 'chat/sending',
+    login: 'nina',
+    async run({ page, openPath, captureScreen }) {
+      const details = { code: 'RATE_LIMITED', retryAt: Date.now() + 12 * MINUTE_MS };
+      const json = { error: { status: 'RESOURCE_EXHAUSTED', details } };
+      await interceptCallable(page, 'sendMessage', (route) => route.fulfill({ status: 429, json }));
+      await openPath(getChatPath('estudio_aurora'));
+      await page.getByText('Tuesday at 7 then').waitFor();
+      await sendMessage(page, 'Could we start half an hour earlier?');
+      await page.getByText('Not sent').waitFor();
+      await captureScreen('chat/failed', { isMainScreen: true });
+
+      await interceptCallable(page, 'sendMessage');
+      await page.getByRole('button', { name: 'Retry' }).click();
+      await captureScreen('chat/sending');
+    },
+  },
+  {
+    name: 'chat/menus',
+    login: 'nina',
+    async run({ page, openPath, captureScreen }) {
+      await openPath(getChatPath('estudio_aurora'));
+      await page.getByText('I have Tuesday at 7').click(LONG_PRESS);
+      await captureScreen('chat/message-menu');
+      await page.keyboard.press('Escape');
+      await page.getByRole('button', { name: 'More options' }).click();
+      await captureScreen('chat/conversation-menu');
+    },
+  },
+  {
+    name: 'chat/loading',
+    login: 'nina',
+    async run({ page, openPath, captureScreen }) {
+      await openPath('/network');
+      await page.getByRole('tab', { name: 'Chats' }).waitFor();
+      await page.route(FIRESTORE_PATTERN, () => undefined);
+      await page.getByRole('tab', { name: 'Chats' }).click();
+      await captureScreen('chat/list-loading');
+      await openPath(getChatPath('estudio_aurora'));
+      await page.getByText('Chatting as').waitFor();
+      await captureScreen('chat/loading');
+    },
+  },
+  {
+    name: 'chat/offline',
+    login: 'nina',
+    async run({ page, openPath, captureScreen }) {
+      await openPath('/chats');
+      await page.getByRole('button', { name: /^Estúdio Aurora/ }).click();
+      await page.getByText('I have Tuesday at 7').waitFor();
+      await captureScreen('chat/several-days');
+
+      await page.route(FIRESTORE_PATTERN, (route) => route.abort());
+      await openPath('/chats');
+      await page.getByText('Offline').waitFor();
+      await captureScreen('chat/list-offline');
+      await page.getByRole('button', { name: /^Estúdio Aurora/ }).click();
+      await page.getByRole('textbox', { name: 'Message' }).fill('Running ten minutes late');
+      await captureScreen('chat/offline');
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await page.getByRole('button', { name: /^Oficina do Tom/ }).click();
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+      await captureScreen('chat/error');
+    },
+  },
+] satisfies Scenario[];
