@@ -5,10 +5,15 @@ import {
   doc,
   getDoc,
   getFirestore,
+  setLogLevel,
   updateDoc,
 } from 'firebase/firestore/lite';
 import { createDevFirebaseApp } from '@dev/emulatorServices';
 import { emulatorAddress } from '@test/support/emulator';
+import { waitUntil } from '@test/support/waitUntil';
+
+// The SDK would log each aborted write that updateStoredDocument repeats.
+setLogLevel('silent');
 
 export const adminFirestore = getFirestore(createDevFirebaseApp('admin'));
 connectFirestoreEmulator(adminFirestore, emulatorAddress.host, emulatorAddress.ports.firestore, {
@@ -21,5 +26,6 @@ export async function readStoredDocument(path) {
 
 /** A Date value is stored as a Timestamp. */
 export function updateStoredDocument(path, fields) {
-  return updateDoc(doc(adminFirestore, path), fields);
+  // The emulator aborts the write while a trigger's transaction has the document locked.
+  return waitUntil(() => updateDoc(doc(adminFirestore, path), fields));
 }

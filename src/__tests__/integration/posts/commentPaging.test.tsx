@@ -2,7 +2,7 @@ import { createPostFixture, renderPost } from '@test/app/postDetail';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { doc, writeBatch } from 'firebase/firestore/lite';
 import { DAY_MS } from '@domain/time';
-import { adminFirestore } from '@test/app/adminFirestore';
+import { adminFirestore, updateStoredDocument } from '@test/app/adminFirestore';
 import { fillField, pressControl } from '@test/app/interactions';
 import { listCommands } from '@test/app/mocks/legendList';
 import { addTestComment } from '@test/support/actions';
@@ -34,8 +34,8 @@ async function createPostWithManyComments() {
   });
   const batch = writeBatch(adminFirestore);
   comments.forEach((comment) => batch.set(doc(adminFirestore, 'comments', comment.id), comment));
-  batch.update(doc(adminFirestore, 'posts', fixture.post.id), { commentCount: COMMENT_COUNT });
   await batch.commit();
+  await updateStoredDocument(`posts/${fixture.post.id}`, { commentCount: COMMENT_COUNT });
   return { ...fixture, comments };
 }
 
