@@ -82,7 +82,7 @@ function addMessagesToBatch(batch, senderId, recipientId, firstNumber, lastNumbe
   });
 }
 
-/** Stores "Note `firstNumber`" to "Note `lastNumber`" unread, since sending them hits the rate limit. */
+/** Stores unread messages directly, since sending this many would exceed the rate limit. */
 export function storeNumberedMessages(sender, recipient, firstNumber, lastNumber) {
   const batch = writeBatch(adminFirestore);
   addMessagesToBatch(batch, sender.id, recipient.id, firstNumber, lastNumber);

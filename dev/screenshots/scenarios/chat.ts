@@ -3,6 +3,7 @@ import type { CallableName } from '@domain/callables';
 import { MINUTE_MS } from '@domain/time';
 import { getSeedId } from '../../seed/seedId';
 import { captureScreen as capturePage, PHONE_VIEWPORT } from '../captureScreen';
+import { pressButton, waitForText } from '../pageActions';
 import type { Scenario } from '../scenario';
 
 const LONG_PRESS = { delay: 900 };
@@ -14,7 +15,7 @@ function getChatPath(handle: string): string {
 
 async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 }
 
 /** Without `respond`, the request stays pending. */
@@ -50,7 +51,7 @@ function createStaticScenario(
       // Keeps the demo data's unread messages for the other scenarios.
       await interceptCallable(page, 'markConversationRead');
       await openPath(path);
-      await page.getByText(text).last().waitFor();
+      await waitForText(page, text);
       await captureScreen(name, { isMainScreen });
     },
   };
@@ -115,11 +116,11 @@ export default [
       await bobPage.goto(new URL(`${getChatPath('nina_keys')}?login=bob`, page.url()).href);
 
       await sendMessage(page, 'Free on Thursday? The charts are at https://example.com/charts');
-      await bobPage.getByText('Free on Thursday?').last().waitFor();
+      await waitForText(bobPage, 'Free on Thursday?');
       await sendMessage(bobPage, 'I am! Brushes or sticks?');
-      await page.getByText('Brushes or sticks?').last().waitFor();
+      await waitForText(page, 'Brushes or sticks?');
       await sendMessage(page, 'Brushes. It’s a small room.');
-      await page.getByText('· Read').waitFor();
+      await waitForText(page, '· Read');
       await captureScreen('chat/two-accounts-nina');
       await capturePage(browser, bobPage, 'chat/two-accounts-bob');
       await bobPage.close();
@@ -133,13 +134,13 @@ export default [
       const json = { error: { status: 'RESOURCE_EXHAUSTED', details } };
       await interceptCallable(page, 'sendMessage', (route) => route.fulfill({ status: 429, json }));
       await openPath(getChatPath('estudio_aurora'));
-      await page.getByText('Tuesday at 7 then').waitFor();
+      await waitForText(page, 'Tuesday at 7 then');
       await sendMessage(page, 'Could we start half an hour earlier?');
-      await page.getByText('Not sent').waitFor();
+      await waitForText(page, 'Not sent');
       await captureScreen('chat/failed', { isMainScreen: true });
 
       await interceptCallable(page, 'sendMessage');
-      await page.getByRole('button', { name: 'Retry' }).click();
+      await pressButton(page, 'Retry');
       await captureScreen('chat/sending');
     },
   },
@@ -151,7 +152,7 @@ export default [
       await page.getByText('I have Tuesday at 7').click(LONG_PRESS);
       await captureScreen('chat/message-menu');
       await page.keyboard.press('Escape');
-      await page.getByRole('button', { name: 'More options' }).click();
+      await pressButton(page, 'More options');
       await captureScreen('chat/conversation-menu');
     },
   },
@@ -165,7 +166,7 @@ export default [
       await page.getByRole('tab', { name: 'Chats' }).click();
       await captureScreen('chat/list-loading');
       await openPath(getChatPath('estudio_aurora'));
-      await page.getByText('Chatting as').waitFor();
+      await waitForText(page, 'Chatting as');
       await captureScreen('chat/loading');
     },
   },
@@ -174,19 +175,19 @@ export default [
     login: 'nina',
     async run({ page, openPath, captureScreen }) {
       await openPath('/chats');
-      await page.getByRole('button', { name: /^Estúdio Aurora/ }).click();
-      await page.getByText('I have Tuesday at 7').waitFor();
+      await pressButton(page, /^Estúdio Aurora/);
+      await waitForText(page, 'I have Tuesday at 7');
       await captureScreen('chat/several-days');
 
       await page.route(FIRESTORE_PATTERN, (route) => route.abort());
       await openPath('/chats');
-      await page.getByText('Offline').waitFor();
+      await waitForText(page, 'Offline');
       await captureScreen('chat/list-offline');
-      await page.getByRole('button', { name: /^Estúdio Aurora/ }).click();
+      await pressButton(page, /^Estúdio Aurora/);
       await page.getByRole('textbox', { name: 'Message' }).fill('Running ten minutes late');
       await captureScreen('chat/offline');
-      await page.getByRole('button', { name: 'Back', exact: true }).click();
-      await page.getByRole('button', { name: /^Oficina do Tom/ }).click();
+      await pressButton(page, 'Back');
+      await pressButton(page, /^Oficina do Tom/);
       await page.getByRole('button', { name: 'Retry' }).waitFor();
       await captureScreen('chat/error');
     },

@@ -44,7 +44,8 @@ export default function ConversationView({ otherProfileId, linkedPostId }: Props
 
   function sendMessage(text: string): void {
     outbox.sendMessage(text, linkedPostId);
-    void listRef.current?.scrollToEnd();
+    // Legend List defers size corrections and following the end during an animated scroll.
+    void listRef.current?.scrollToEnd({ animated: false });
   }
 
   function openMessageMenu(messageId: string): void {

@@ -51,7 +51,7 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
         estimatedItemSize={64}
         alignItemsAtEnd
         initialScrollAtEnd
-        // This also follows layout changes, so the last message stays visible as the keyboard opens.
+        // Also follows layout changes, so the last message stays above the keyboard.
         maintainScrollAtEnd
         maintainVisibleContentPosition
         onStartReached={handleStartReached}
@@ -66,7 +66,7 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
         <IconButton
           icon="arrowDown"
           label={t('chat.scrollToLatest')}
-          onPress={() => void listRef.current?.scrollToEnd()}
+          onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
           style={[styles.scrollButton, { right: gutter }]}
         />
       )}

@@ -1,4 +1,4 @@
-// Released versions have stored values under these keys, so neither a key nor its format may change.
+// Released versions have stored values under these keys, so keys and formats must stay readable.
 import { z } from 'zod';
 import { outboxMessageSchema, type OutboxMessage } from '@domain/outbox';
 import type { LocalEntry } from '@/services/localStore';

@@ -46,7 +46,7 @@ export function useMessages(otherProfileId: string): ListState<Message> {
   });
 }
 
-/** `linkedPostId` when the chat was opened from a post, or else the post it was last started from. */
+/** The post that the chat was opened from, or else the one that it was last started from. */
 export function useOriginPostId(
   otherProfileId: string,
   linkedPostId: string | null,

@@ -12,7 +12,7 @@ import { useUnreadConversations } from './useUnreadCounts';
 
 const RETRY_DELAY_MS = 3 * SECOND_MS;
 
-/** Marks the conversation read while its newest message is on screen. `messages` is newest first. */
+/** Marks the conversation read while it is on screen. `messages` is newest first. */
 export function useMarkConversationRead(
   otherProfileId: string,
   messages: readonly Message[],

@@ -61,7 +61,7 @@ export function useOutboxState(otherProfileId: string): OutboxState {
   };
 }
 
-/** A message stays in the outbox until `deliveredMessages` has it, so it is always on screen once. */
+/** A message stays in the outbox until `deliveredMessages` has it, so it never flickers. */
 export function useOutbox(otherProfileId: string, deliveredMessages: readonly Message[]): Outbox {
   const { t } = useTranslation();
   const services = useServices();

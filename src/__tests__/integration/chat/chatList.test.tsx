@@ -75,7 +75,7 @@ describe('the list', () => {
     expect(await screen.findByText('Note 1')).toBeOnTheScreen();
   });
 
-  it('draws names, previews and counts in the first frame of a start without a network', async () => {
+  it('draws names, previews and counts in the first frame of an offline start', async () => {
     await sendTestMessage(bob, nina, 'Hello');
     await renderChatList(nina);
     await screen.findByLabelText(/^Bob Reis, 1 unread/);

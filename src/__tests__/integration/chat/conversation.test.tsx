@@ -243,7 +243,7 @@ describe("Can't message this profile", () => {
   });
 
   it("replaces the composer under a deleted profile's messages", async () => {
-    await sendTestMessage(bob, nina, 'Goodbye');
+    await sendTestMessage(nina, bob, 'Goodbye');
     await bob.api.deleteProfile({ profileId: bob.id });
 
     await renderConversation(nina, bob);
