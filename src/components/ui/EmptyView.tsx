@@ -12,7 +12,8 @@ import type { IconName } from './icons';
 const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 700;
 
 type Props = {
-  icon: IconName;
+  /** Omit it where other content leaves no room for the illustration. */
+  icon?: IconName;
   title: string;
   message?: string;
   /** The next step. */
@@ -26,7 +27,7 @@ export default function EmptyView({ icon, title, message, action, children }: Pr
   const hasIllustration = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
   return (
     <View style={styles.container}>
-      {hasIllustration && (
+      {hasIllustration && icon && (
         <View style={styles.ring}>
           <View style={styles.ring}>
             <View style={styles.iconCircle}>

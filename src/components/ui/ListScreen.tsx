@@ -41,7 +41,13 @@ export default function ListScreen<T>({
   function renderPlaceholder(): ReactNode {
     if (list.isLoading) return skeleton;
     if (list.isError)
-      return <ErrorView message={list.errorMessage} onRetry={() => list.onRetry?.()} />;
+      return (
+        <ErrorView
+          message={list.errorMessage}
+          hasIcon={!options.hero}
+          onRetry={() => list.onRetry?.()}
+        />
+      );
     return emptyView;
   }
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@domain/post';
@@ -8,10 +9,11 @@ import MeHeaderActions from '@/components/me/MeHeaderActions';
 import PostTimelineEntry from '@/components/posts/PostTimelineEntry';
 import ProfileHero from '@/components/profiles/ProfileHero';
 import TimelineSkeleton from '@/components/skeletons/TimelineSkeleton';
+import Button from '@/components/ui/Button';
 import ListScreen from '@/components/ui/ListScreen';
 import type { ListState } from '@/components/ui/listState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { useActiveProfile } from '@/contexts/SessionContext';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useInterestedPosts } from '@/hooks/posts/useInterestedPosts';
 import { useProfilePosts } from '@/hooks/posts/useProfilePosts';
 
@@ -21,6 +23,7 @@ type Segment = (typeof SEGMENTS)[number];
 export default function MeScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useActiveProfile();
+  const canPost = useAccountData().account.status === 'active';
   const [segment, setSegment] = useState<Segment>('active');
   const lists: Record<Segment, ListState<Post>> = {
     active: useProfilePosts(profile.id, 'active', segment === 'active'),
@@ -33,6 +36,7 @@ export default function MeScreen(): ReactElement {
     value,
     label: t(`profiles.me.segments.${value}`),
   }));
+  const hasCreateButton = canPost && segment === 'active' && lists.active.items.length > 0;
 
   return (
     <ListScreen
@@ -49,6 +53,16 @@ export default function MeScreen(): ReactElement {
       list={lists[segment]}
       getItemKey={(post) => post.id}
       renderItem={(post) => <PostTimelineEntry post={post} hasAuthor={segment === 'interested'} />}
+      listFooter={
+        hasCreateButton && (
+          <Button
+            variant="text"
+            icon="add"
+            label={t('profiles.me.createPost')}
+            onPress={() => router.push('/compose')}
+          />
+        )
+      }
       skeleton={<TimelineSkeleton />}
       emptyView={
         segment === 'drafts' ? (
