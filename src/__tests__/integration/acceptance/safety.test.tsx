@@ -1,7 +1,8 @@
-import { renderApp, restartApp } from '@test/app/renderApp';
+import { closeApp, renderApp } from '@test/app/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readStoredDocument } from '@test/app/adminFirestore';
 import { createChatProfiles } from '@test/app/chat';
+import { resetDevice } from '@test/app/device';
 import { pressAlertButton, pressControl } from '@test/app/interactions';
 import {
   createModeratorProfile,
@@ -11,6 +12,12 @@ import {
 import { createTestProfile } from '@test/support/accounts';
 import { addTestComment, publishTestPost, sendTestMessage } from '@test/support/actions';
 import { createTestHandle, createTestId } from '@test/support/builders';
+
+async function renderAppOnOtherDevice(options) {
+  await closeApp();
+  resetDevice();
+  await renderApp(options);
+}
 
 describe('acceptance 8: a mention', () => {
   let commentText;
@@ -57,13 +64,13 @@ describe('acceptance 10: a block', () => {
   });
 
   it("shows the blocker's profile as not found", async () => {
-    await restartApp({ account: bob.account, url: `/profile/${nina.id}` });
+    await renderAppOnOtherDevice({ account: bob.account, url: `/profile/${nina.id}` });
 
     expect(await screen.findByText('Profile not found')).toBeOnTheScreen();
   });
 
   it('offers no conversation with the blocker', async () => {
-    await restartApp({ account: bob.account, url: `/chat/${nina.id}` });
+    await renderAppOnOtherDevice({ account: bob.account, url: `/chat/${nina.id}` });
 
     expect(await screen.findByText("Can't message this profile")).toBeOnTheScreen();
   });
@@ -94,7 +101,7 @@ describe('acceptance 12: a moderator hides a reported comment', () => {
   });
 
   it.each(['reporter', 'author'])('removes it from the post for its %s', async (viewer) => {
-    await restartApp({ account: profiles[viewer].account, url: `/post/${post.id}` });
+    await renderAppOnOtherDevice({ account: profiles[viewer].account, url: `/post/${post.id}` });
 
     await screen.findByText('A polite comment');
     expect(screen.queryByText(comment.text)).not.toBeOnTheScreen();
