@@ -44,8 +44,9 @@ export default function ConversationView({ otherProfileId, linkedPostId }: Props
 
   function sendMessage(text: string): void {
     outbox.sendMessage(text, linkedPostId);
-    // Legend List defers size corrections and following the end during an animated scroll.
-    void listRef.current?.scrollToEnd({ animated: false });
+    // A list at its end follows by itself, and a scroll command as the composer shrinks stops that.
+    const list = listRef.current;
+    if (list && !list.getState().isFollowingEnd) void list.scrollToEnd({ animated: false });
   }
 
   function openMessageMenu(messageId: string): void {

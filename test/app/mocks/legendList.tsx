@@ -2,6 +2,7 @@ import { Fragment, useImperativeHandle } from 'react';
 import { ScrollView } from 'react-native';
 
 export const listCommands = {
+  getState: jest.fn(() => ({ isFollowingEnd: true })),
   scrollToEnd: jest.fn(),
   scrollToIndex: jest.fn(),
   scrollToOffset: jest.fn(),

@@ -13,6 +13,7 @@ import {
 } from '@test/app/chat';
 import { device } from '@test/app/device';
 import { fillField, pressControl } from '@test/app/interactions';
+import { listCommands } from '@test/app/mocks/legendList';
 import { dropNextRequest, setNetworkConnected } from '@test/app/network';
 import { createTestProfile } from '@test/support/accounts';
 import { sendTestMessage } from '@test/support/actions';
@@ -57,6 +58,17 @@ describe('a new message', () => {
 
     expect(screen.getByText('On my way')).toBeOnTheScreen();
     expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it('is scrolled into view when the user was reading older ones', async () => {
+    await sendTestMessage(nina, bob);
+    await screen.findByText('Hello');
+    listCommands.getState.mockReturnValueOnce({ isFollowingEnd: false });
+    pauseNextSend();
+
+    await sendTypedMessage('On my way');
+
+    expect(listCommands.scrollToEnd).toHaveBeenCalledTimes(1);
   });
 
   it('waits for a slower one before it', async () => {
