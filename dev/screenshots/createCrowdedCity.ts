@@ -9,12 +9,12 @@ const COPIES_PER_TEMPLATE = 3;
 const GOLDEN_ANGLE_DEGREES = 137.5;
 
 /** This many profiles share the centre's coordinates, so their cluster cannot split. */
-export const COLOCATED_PROFILE_COUNT = 5;
+const COLOCATED_PROFILE_COUNT = 5;
 
 /** Copies demo profiles around `center`, since the demo data stays below the map's cap. */
 export async function createCrowdedCity(center: Coordinates): Promise<void> {
   const { profiles } = collections;
-  const { docs } = await profiles.where('isMapVisible', '==', true).limit(TEMPLATE_COUNT).get();
+  const { docs } = await profiles.where('city', '==', 'São Paulo').limit(TEMPLATE_COUNT).get();
   const templates = Array.from({ length: COPIES_PER_TEMPLATE }, () => docs).flat();
   const batch = profiles.firestore.batch();
   templates.forEach((template, index) => {
@@ -27,6 +27,7 @@ export async function createCrowdedCity(center: Coordinates): Promise<void> {
       id,
       geohash: encodeGeohash(point, GEOHASH_PRECISION),
       locationPrecision: 'approximate',
+      isMapVisible: true,
       hidden: false,
       // Keeps the copies out of other scenarios' name searches and mentions.
       handle: id,

@@ -2,9 +2,9 @@ import Supercluster from 'supercluster';
 import type { Coordinates } from './coordinates';
 import { MAP_TILE_SIZE } from './mapRegion';
 
-/** In points: the width of a marker's touch target. */
-const CLUSTER_RADIUS = 44;
-/** Items that still overlap at this zoom, about 100 m apart, stay in one cluster. */
+/** In points: a marker's touch target and a gap. */
+const CLUSTER_RADIUS = 56;
+/** Items that still overlap at this zoom, about 120 m apart, stay in one cluster. */
 const MAX_CLUSTER_ZOOM = 16;
 
 export type Cluster<T> = {

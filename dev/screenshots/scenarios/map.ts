@@ -1,9 +1,11 @@
 import type { Page } from 'playwright-core';
-import { COLOCATED_PROFILE_COUNT, createCrowdedCity } from '../createCrowdedCity';
+import { createCrowdedCity } from '../createCrowdedCity';
 import type { Scenario } from '../scenario';
 
 /** Every map search starts by counting, and no other read of the Map tab uses this request. */
 const COUNT_REQUEST_PATTERN = /runAggregationQuery/;
+/** The middle of the map between its controls, in the phone viewport. */
+const MAP_CENTER = { x: 195, y: 444 };
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
@@ -30,9 +32,9 @@ export default [
       await clickButton(page, 'Apply');
       await page.getByRole('button', { name: 'Apply' }).waitFor({ state: 'hidden' });
 
-      await page.mouse.move(195, 430);
-      await page.mouse.wheel(0, -400);
-      await pressMarker(page, 'Maré Alta, Band');
+      await page.mouse.move(MAP_CENTER.x, MAP_CENTER.y);
+      await page.mouse.wheel(0, -300);
+      await pressMarker(page, /, Band$/);
       await captureScreen('map/marker-card', { isMainScreen: true });
     },
   },
@@ -78,7 +80,7 @@ export default [
         .click();
       await page.getByText('Zoom in to see more').waitFor();
       await captureScreen('map/truncated');
-      await pressMarker(page, new RegExp(`^${COLOCATED_PROFILE_COUNT} profiles`));
+      await page.mouse.click(MAP_CENTER.x, MAP_CENTER.y);
       await page.getByText('at this spot').waitFor();
       await captureScreen('map/cluster-list');
     },
@@ -123,7 +125,7 @@ export default [
     async run({ page, openPath, captureScreen }) {
       await openPath('/map');
       await page.getByText(/\d por perto/).waitFor();
-      await page.mouse.move(195, 430);
+      await page.mouse.move(MAP_CENTER.x, MAP_CENTER.y);
       await page.mouse.wheel(0, -300);
       await pressMarker(page, /^Orquestra Mambembe/);
       await captureScreen('map/long-text-pt', { isMainScreen: true });

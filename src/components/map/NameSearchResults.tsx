@@ -11,7 +11,7 @@ export default function NameSearchResults({ query, onOpenCitySearch }: Props): R
   const { data = [], isLoading, error, retry } = useProfileNameSearch(query);
   return (
     <ProfileResultList
-      hasHandles
+      isNameSearch
       profiles={data}
       isLoading={isLoading}
       isError={!!error}

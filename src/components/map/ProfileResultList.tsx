@@ -12,7 +12,7 @@ type Props = {
   isLoading: boolean;
   isError: boolean;
   onRetry: () => void;
-  hasHandles?: boolean;
+  isNameSearch?: boolean;
   header?: ReactElement;
   /** Follows the last row. */
   footer?: ReactNode;
@@ -24,7 +24,7 @@ export default function ProfileResultList({
   isLoading,
   isError,
   onRetry,
-  hasHandles,
+  isNameSearch,
   header,
   footer,
   emptyView,
@@ -43,7 +43,7 @@ export default function ProfileResultList({
       data={profiles}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <ProfileResultRow profile={item} hasHandle={hasHandles} onPress={openProfile} />
+        <ProfileResultRow profile={item} isNameSearch={isNameSearch} onPress={openProfile} />
       )}
       recycleItems={false}
       estimatedItemSize={64}

@@ -10,31 +10,32 @@ import { describeMusic, joinDetails } from './describeProfile';
 
 type Props = {
   profile: Profile;
-  /** Shows the handle in place of the instruments or genres. */
-  hasHandle?: boolean;
+  /** Shows the handle and city, which tell namesakes apart, in place of the music and distance. */
+  isNameSearch?: boolean;
   onPress: (profile: Profile) => void;
 };
 
-export default function ProfileResultRow({ profile, hasHandle, onPress }: Props): ReactElement {
+export default function ProfileResultRow({ profile, isNameSearch, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const distanceLabel = useDistanceLabel()(profile);
+  const getDistanceLabel = useDistanceLabel();
+  const locationLabel = isNameSearch ? profile.city : getDistanceLabel(profile);
   const typeLabel = t(`catalog.profileType.${profile.type}`);
-  const subtitle = hasHandle
+  const subtitle = isNameSearch
     ? joinDetails(`@${profile.handle}`, typeLabel)
     : joinDetails(typeLabel, describeMusic(profile, t));
   return (
     <AvatarRow
       profile={profile}
       subtitle={subtitle}
-      accessibilityLabel={joinAccessibilityLabel(profile.name, subtitle, distanceLabel)}
+      accessibilityLabel={joinAccessibilityLabel(profile.name, subtitle, locationLabel)}
       onPress={() => onPress(profile)}
       trailing={
-        <AppText variant="footnote" color="onSurfaceVariant" align="right" style={styles.distance}>
-          {distanceLabel}
+        <AppText variant="footnote" color="onSurfaceVariant" align="right" style={styles.location}>
+          {locationLabel}
         </AppText>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ distance: { maxWidth: '28%' } });
+const styles = StyleSheet.create({ location: { maxWidth: '28%' } });

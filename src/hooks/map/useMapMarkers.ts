@@ -4,9 +4,9 @@ import { getProfileGroup, type ProfileGroup } from '@domain/catalog';
 import { clusterItems, type Cluster } from '@domain/geo/clusters';
 import { matchesProfileFilters } from '@domain/geo/profileFilters';
 import type { Profile } from '@domain/profile';
-import { separateClusters } from '@/components/map/separateClusters';
+import { removeCoveredMarkers, separateClusters } from '@/components/map/markerOverlap';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
-import { useAccountData } from '@/contexts/SessionContext';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { MapMarker } from '@/services/mapView';
 import { useProfileFilters } from './useProfileFilters';
@@ -56,13 +56,16 @@ export function useMapMarkers(profiles: Profile[], zoom: number): MapMarkers {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const [filters] = useProfileFilters();
-  const ownProfiles = useAccountData().profiles.filter(
+  const activeProfile = useActiveProfile();
+  const inactiveProfiles = useAccountData().profiles.filter(({ id }) => id !== activeProfile.id);
+  const ownProfiles = [activeProfile, ...inactiveProfiles].filter(
     (profile) =>
       profile.isMapVisible && !profile.hidden && matchesProfileFilters(profile, filters, now),
   );
   const { clusters, singleItems } = clusterItems(profiles, zoom);
+  const ownMarkers = ownProfiles.map((profile) => buildOwnMarker(profile, t));
   const profileMarkers = [
-    ...ownProfiles.map((profile) => buildOwnMarker(profile, t)),
+    ...removeCoveredMarkers(ownMarkers, zoom),
     ...singleItems.map((profile) => buildProfileMarker(profile, t)),
   ];
   // The largest cluster gets the first choice of position.

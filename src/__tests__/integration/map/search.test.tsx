@@ -19,7 +19,7 @@ async function renderSearch(viewer) {
 
 function getListedNames() {
   return screen
-    .queryAllByLabelText(/, Musician.* km$/)
+    .queryAllByLabelText(/ Musician, /)
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 

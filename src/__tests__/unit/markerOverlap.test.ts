@@ -1,4 +1,4 @@
-import { separateClusters } from '@/components/map/separateClusters';
+import { removeCoveredMarkers, separateClusters } from '@/components/map/markerOverlap';
 
 const ZOOM = 10;
 const POINTS_PER_DEGREE = (256 * 2 ** ZOOM) / 360;
@@ -12,6 +12,15 @@ function buildCluster(eastwardPoints) {
     appearance: { kind: 'cluster', groupCounts },
   };
 }
+
+it.each([
+  [10, 1],
+  [15, 2],
+])('at zoom %d, keeps %d of two own markers that are 1 km apart', (zoom, expectedCount) => {
+  const markers = [ownMarker, { ...ownMarker, point: { lat: 0, lng: 0.009 } }];
+
+  expect(removeCoveredMarkers(markers, zoom)).toEqual(markers.slice(0, expectedCount));
+});
 
 it('leaves a cluster that overlaps nothing at its point', () => {
   const cluster = buildCluster(60);

@@ -23,6 +23,14 @@ function overlapsMarker(first: MapMarker, second: MapMarker, scale: Coordinates)
   );
 }
 
+/** Omits each marker that overlaps an earlier one at `zoom`. */
+export function removeCoveredMarkers(markers: MapMarker[], zoom: number): MapMarker[] {
+  return markers.filter((marker, index) => {
+    const scale = getPointsPerDegree(marker.point.lat, zoom);
+    return !markers.slice(0, index).some((earlier) => overlapsMarker(marker, earlier, scale));
+  });
+}
+
 /**
  * Returns all markers, with each cluster at the nearest free position north or south of its point.
  * Clustering alone leaves overlaps: it skips own markers, and a capsule is wider than its radius.
