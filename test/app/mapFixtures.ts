@@ -22,6 +22,8 @@ export async function copyProfileToPoints(profile, points) {
       id,
       name: `Copy ${index}`,
       handle: createTestHandle(),
+      // The SDK rejects the template's array, which fetch created outside Jest's realm.
+      nameTokens: profile.nameTokens,
       geohash: encodeGeohash(point, GEOHASH_PRECISION),
     });
   });

@@ -25,7 +25,7 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
   const openProfile = useOpenProfile();
   const getDistanceLabel = useDistanceLabel();
 
-  const { id, name, type, level, commitment } = profile;
+  const { id, name, type, level } = profile;
   const [videoId] = profile.youtubeIds;
   const overline = joinDetails(t(`catalog.profileType.${type}`), getDistanceLabel(profile));
   const summary = joinDetails(describeMusic(profile, t), level && t(`catalog.skillLevel.${level}`));
