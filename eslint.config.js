@@ -72,7 +72,7 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       // Metro loads assets through require().
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|json)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|txt)$'] }],
     },
   },
   {

@@ -20,7 +20,7 @@ export type CityRow = [
 export type RegionRow = [name: string, countryCode: string, searchKeys: string[]];
 export type KeyEntry = [searchKey: string, rowIndex: number];
 
-/** The format of assets/data/cities.json. It is searchable as loaded, with no set-up on the phone. */
+/** The format of the bundled city list. It is searchable as loaded, with no set-up on the phone. */
 export type CityIndex = {
   /** Sorted by the name's search key, which is not stored: a binary search computes only a few. */
   rows: CityRow[];

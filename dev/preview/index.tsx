@@ -34,6 +34,7 @@ const services: Services = {
   ...backend,
   localStore: createLocalStore(previewStorage),
   fileStore: createPreviewFileStore(getDevServerUrl(address)),
+  readTextFile: async (uri) => (await fetch(uri)).text(),
   location: createPreviewLocation(searchParams.get('location')),
   dialogs: previewDialogs,
   alerts: createPreviewAlerts(searchParams.get('alerts')),

@@ -1,8 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
-import { findCityAt } from '@/utils/cities';
 import { TERMS_VERSION } from '@domain/account';
+import { findNearestCity } from '@domain/citySearch';
 import type { ProfileFormValues } from '@domain/profileSchema';
 import { DAY_MS, type EpochMs } from '@domain/time';
+import { readCityIndex } from '../readCityIndex';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { PROFILES } from './data/profiles';
 import type { SeedProfile } from './data/types';
@@ -11,9 +12,11 @@ import { runConcurrently } from './runConcurrently';
 import { createSeedApi, getSeedUser } from './seedApi';
 import { getSeedId } from './seedId';
 
+const cityIndex = readCityIndex();
+
 function buildProfileFormValues(profile: SeedProfile): ProfileFormValues {
   const { login, avatar, point, videoCount = 0, inactiveDays, ...fields } = profile;
-  const city = findCityAt(point);
+  const city = findNearestCity(cityIndex, point);
   if (!city) throw new Error(`No bundled city is near the point of '${fields.handle}'`);
   return {
     isMapVisible: true,

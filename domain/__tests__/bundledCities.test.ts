@@ -1,16 +1,17 @@
 import fc from 'fast-check';
-
-import { findCityAt, searchCities } from '@/utils/cities';
-
-import cityIndex from '../../assets/data/cities.json';
+import { readCityIndex } from '@dev/readCityIndex';
 import { citySchema } from '../city';
 import { convertRowToCity } from '../cityIndex';
+import { findNearestCity, searchCityIndex } from '../citySearch';
 import { buildSearchKey } from '../wordKeys';
 import { assertProperty } from './inputArbitraries';
 
+const cityIndex = readCityIndex();
+const searchCities = (query) => searchCityIndex(cityIndex, query);
+const findCityAt = (point) => findNearestCity(cityIndex, point);
 const cities = cityIndex.rows.map((row) => convertRowToCity(cityIndex, row));
 
-describe('assets/data/cities.json', () => {
+describe('the bundled city list', () => {
   it('is sorted by the current buildSearchKey, as the binary search requires', () => {
     const keys = cities.map(({ name }) => buildSearchKey(name));
 

@@ -50,6 +50,7 @@ export interface SystemDialogs {
 export type DeviceServices = {
   localStore: LocalStore;
   fileStore: FileStore;
+  readTextFile: (uri: string) => Promise<string>;
   location: LocationService;
   dialogs: SystemDialogs;
   alerts: AlertService;

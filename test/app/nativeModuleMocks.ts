@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { PROFILE_TYPES } from '@domain/catalog';
 import { resetDevice } from './device';
 
+jest.mock('../../assets/data/cities.json.txt', () => require('./mocks/cityListAsset'));
 jest.mock('@legendapp/list/react-native', () => require('./mocks/legendList'));
 jest.mock('@notifee/react-native', () => require('./mocks/notifee'));
 jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { City } from '@domain/city';
+import { searchCityIndex } from '@domain/citySearch';
 import Banner from '@/components/ui/Banner';
 import ListRow from '@/components/ui/ListRow';
 import ListSection from '@/components/ui/ListSection';
-import { searchCities } from '@/utils/cities';
+import { useCityIndex } from '@/hooks/location/cityIndexQueries';
 
 type Props = { query: string; onSelect: (city: City) => void };
 
 /** At most 20 rows, for a parent that scrolls. Renders nothing for an empty `query`. */
 export default function CitySearchResults({ query, onSelect }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const cityIndex = useCityIndex();
   const searchText = query.trim();
-  if (searchText === '') return null;
+  if (searchText === '' || !cityIndex) return null;
 
-  const cities = searchCities(searchText);
+  const cities = searchCityIndex(cityIndex, searchText);
   if (cities.length === 0) {
     return (
       <Banner

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { findNearestCity } from '@domain/citySearch';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { getRegionAroundCircle } from '@domain/geo/mapRegion';
 import {
@@ -13,9 +14,9 @@ import type { ProfileFormValues } from '@domain/profileSchema';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCityIndex } from '@/hooks/location/cityIndexQueries';
 import type { MapMarker } from '@/services/mapView';
 import { spacing } from '@/theme/spacing';
-import { findCityAt } from '@/utils/cities';
 
 const VISIBLE_RADIUS_KM: Record<LocationPrecision, number> = {
   city: 4,
@@ -39,6 +40,7 @@ export default function LocationPreview({ profileId, location, onChange }: Props
   const { point, precision } = resolvePublicLocation(profileId, { type, isMapVisible, location });
   const { name, region, countryCode } = location.city;
   const isExact = precision === 'exact';
+  const cityIndex = useCityIndex(isExact);
   const marker: MapMarker = {
     id: profileId,
     point,
@@ -47,7 +49,8 @@ export default function LocationPreview({ profileId, location, onChange }: Props
   };
 
   function movePin(newPoint: Coordinates): void {
-    onChange({ precision: 'exact', point: newPoint, city: findCityAt(newPoint) ?? location.city });
+    const city = cityIndex && findNearestCity(cityIndex, newPoint);
+    onChange({ precision: 'exact', point: newPoint, city: city ?? location.city });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import type { City } from '@domain/city';
+import { findNearestCity } from '@domain/citySearch';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { calculateDistanceKm } from '@domain/geo/distance';
 import { RADIUS_KM } from '@domain/limits';
@@ -9,7 +10,7 @@ import type { SearchArea } from '@/contexts/SearchAreaContext';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useLocalValue } from '@/hooks/storage/useLocalValue';
 import type { LocalEntry } from '@/services/localStore';
-import { findCityAt } from '@/utils/cities';
+import { useCityIndex } from './cityIndexQueries';
 import { useDeviceArea } from './useDeviceArea';
 
 /** Within this distance the profile's city names the area, so the city list need not load. */
@@ -21,18 +22,23 @@ const radiusEntry: LocalEntry<number> = {
   defaultValue: RADIUS_KM.default,
 };
 
-function chooseCenter(
+function useCityName(point: Coordinates, profile: Profile): string | null {
+  const isNearProfile = calculateDistanceKm(point, profile) <= SAME_CITY_DISTANCE_KM;
+  const cityIndex = useCityIndex(!isNearProfile);
+  if (isNearProfile) return profile.city;
+  return (cityIndex && findNearestCity(cityIndex, point)?.name) ?? null;
+}
+
+function useSearchCenter(
   selectedCity: City | null,
   devicePoint: Coordinates | null | undefined,
   profile: Profile,
 ): Pick<SearchArea, 'center' | 'centerSource' | 'cityName'> {
+  const cityName = useCityName(devicePoint ?? profile, profile);
   if (selectedCity) {
     return { center: selectedCity, centerSource: 'selectedCity', cityName: selectedCity.name };
   }
-  if (!devicePoint) return { center: profile, centerSource: 'profile', cityName: profile.city };
-
-  const isNearProfile = calculateDistanceKm(devicePoint, profile) <= SAME_CITY_DISTANCE_KM;
-  const cityName = isNearProfile ? profile.city : (findCityAt(devicePoint)?.name ?? null);
+  if (!devicePoint) return { center: profile, centerSource: 'profile', cityName };
   return { center: devicePoint, centerSource: 'device', cityName };
 }
 
@@ -42,7 +48,7 @@ export function useSearchAreaState(): SearchArea {
   const device = useDeviceArea();
   const [radiusKm, setRadiusKm] = useLocalValue(radiusEntry);
   const [selectedCity, selectCity] = useState<City | null>(null);
-  const { center, centerSource, cityName } = chooseCenter(selectedCity, device.point, profile);
+  const { center, centerSource, cityName } = useSearchCenter(selectedCity, device.point, profile);
 
   return {
     // Query keys include the centre, so it must hold the coordinates only.

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { City } from '@domain/city';
+import { findNearestCity } from '@domain/citySearch';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { useServices } from '@/contexts/ServicesContext';
+import { useLoadCityIndex } from '@/hooks/location/cityIndexQueries';
 import { useRequestLocationPermission } from '@/hooks/location/useRequestLocationPermission';
-import { findCityAt } from '@/utils/cities';
 
 type GpsFix = { point: Coordinates; city: City };
 type GpsFailure = 'denied' | 'timedOut' | 'noCity';
@@ -20,12 +21,13 @@ type GpsLocation = {
 export function useGpsLocation(): GpsLocation {
   const { location } = useServices();
   const requestPermission = useRequestLocationPermission();
+  const loadCityIndex = useLoadCityIndex();
   const { data, isPending, mutate, reset } = useMutation({
     async mutationFn(): Promise<GpsResult> {
       if (!(await requestPermission())) return { failure: 'denied' };
       const point = await location.getPosition();
       if (!point) return { failure: 'timedOut' };
-      const city = findCityAt(point);
+      const city = findNearestCity(await loadCityIndex(), point);
       return city ? { fix: { point, city } } : { failure: 'noCity' };
     },
     // The exact position must not outlive the form.

@@ -4,7 +4,7 @@ import { createPhotoService } from '../photoService';
 import type { DeviceServices } from '../services';
 import { cacheFiles } from './cacheFiles';
 import { deviceLocation } from './deviceLocation';
-import { createDocumentFileStore } from './documentFileStore';
+import { createDocumentFileStore, readTextFile } from './documentFileStore';
 import { createMmkvStorage } from './mmkvStorage';
 import NativeMapView from './NativeMapView';
 import { createNotifeeAlerts } from './notifeeAlerts';
@@ -16,6 +16,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     localStore: createLocalStore(createMmkvStorage()),
     fileStore: createDocumentFileStore('drafts'),
+    readTextFile,
     location: deviceLocation,
     dialogs: systemDialogs,
     alerts: createNotifeeAlerts(),

@@ -23,3 +23,7 @@ export function createDocumentFileStore(directoryName: string): FileStore {
 export function readFileBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   return new File(uri).bytes();
 }
+
+export function readTextFile(uri: string): Promise<string> {
+  return new File(uri).text();
+}

@@ -1,8 +1,9 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
+import { searchCityIndex } from '@domain/citySearch';
 import { EMPTY_PROFILE_FILTERS } from '@domain/geo/profileFilters';
 import { fetchNearbyProfiles } from '@/database/nearbyProfiles';
-import { searchCities } from '@/utils/cities';
+import { readCityIndex } from '@dev/readCityIndex';
 import { updateStoredDocument } from '@test/app/adminFirestore';
 import { fillField, pressControl } from '@test/app/interactions';
 import { findMarker, waitForMarkers } from '@test/app/map';
@@ -115,7 +116,7 @@ describe('another city', () => {
   }
 
   it('shows the profiles around the chosen city', async () => {
-    const [city] = searchCities('Ushuaia');
+    const [city] = searchCityIndex(readCityIndex(), 'Ushuaia');
     const resident = await createTestProfile({ point: city, name: 'Resident' });
 
     await exploreCity('Ushuaia');
