@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
@@ -33,6 +33,17 @@ export default function PhotoCarousel({ postId, photos, thumbnailUrl }: Props): 
   const { width, height: windowHeight } = useWindowDimensions();
   const height = Math.min(width / ASPECT_RATIO, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
   const [currentIndex, setCurrentIndex] = useState(0);
+  const isSwipingRef = useRef(false);
+
+  function finishSwipe(index: number): void {
+    isSwipingRef.current = false;
+    setCurrentIndex(index);
+  }
+
+  // The photo moves with the finger, so the release of a swipe is still inside the pressable.
+  function openPhoto(index: number): void {
+    if (!isSwipingRef.current) router.push(`/post/${postId}/photos?index=${index}`);
+  }
 
   return (
     <View style={styles.frame}>
@@ -42,12 +53,15 @@ export default function PhotoCarousel({ postId, photos, thumbnailUrl }: Props): 
         // Downloads the current photo and its neighbours only.
         renderWindowSize={3}
         onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setCurrentIndex}
+        onScrollStart={() => (isSwipingRef.current = true)}
+        onSnapToItem={finishSwipe}
         style={{ width, height }}
         renderItem={({ item: url, index }) => (
           <AppPressable
             accessibilityLabel={t('posts.photo.open', { number: index + 1, total: photos.length })}
-            onPress={() => router.push(`/post/${postId}/photos?index=${index}`)}
+            // An interrupted swipe does not reach finishSwipe.
+            onPressIn={() => (isSwipingRef.current = false)}
+            onPress={() => openPhoto(index)}
             style={styles.photo}
           >
             <Image

@@ -21,7 +21,7 @@ export const enPosts = {
     filled: 'The author has found who they were looking for.',
   },
   siblingNotice: 'You posted this as {{name}}.',
-  switchProfile: 'Switch to manage',
+  switchProfile: 'Switch',
   whatsApp: {
     open: 'WhatsApp',
     notInstalled: 'WhatsApp not installed',

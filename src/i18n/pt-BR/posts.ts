@@ -23,7 +23,7 @@ export const ptBrPosts: typeof enPosts = {
     filled: 'Quem publicou já encontrou quem procurava.',
   },
   siblingNotice: 'Você publicou como {{name}}.',
-  switchProfile: 'Trocar para gerenciar',
+  switchProfile: 'Trocar',
   whatsApp: {
     open: 'WhatsApp',
     notInstalled: 'WhatsApp não instalado',

@@ -82,7 +82,7 @@ describe('managing a post', () => {
     await updateStoredDocument(`accounts/${author.account.uid}`, { activeProfileId: sibling.id });
     await renderPost(sibling, post);
 
-    await pressControl('Switch to manage');
+    await pressControl('Switch');
 
     expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
