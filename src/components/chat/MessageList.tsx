@@ -56,7 +56,11 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
         maintainVisibleContentPosition
         onStartReached={handleStartReached}
         onScroll={handleScroll}
-        ListHeaderComponent={<NextPageStatus list={{ ...list, isLoadingNextPage: hasSpinner }} />}
+        ListHeaderComponent={
+          <View>
+            <NextPageStatus list={{ ...list, isLoadingNextPage: hasSpinner }} />
+          </View>
+        }
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingLeft: gutter, paddingRight: gutter }}
