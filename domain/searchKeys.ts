@@ -27,17 +27,25 @@ export function buildCommitmentKeys(commitments: readonly Commitment[]): string[
   return commitments.map((commitment) => `c:${commitment}`);
 }
 
+/** The variants of `keys` that only a substitute has, so that a single filter expresses both. */
+export function buildSubstituteKeys(keys: string[]): string[] {
+  return keys.map((key) => `${SUBSTITUTE_KEY}|${key}`);
+}
+
 export function buildSearchKeys(profile: {
   instruments: readonly Instrument[];
   genres: readonly Genre[];
   commitment: Commitment | null;
   isSubstitute: boolean;
 }): string[] {
-  return [
+  const musicKeys = [
     ...buildInstrumentKeys(profile.instruments),
     ...buildGenreKeys(profile.genres),
     ...buildPairKeys(profile.instruments, profile.genres),
+  ];
+  return [
+    ...musicKeys,
     ...(profile.commitment ? buildCommitmentKeys([profile.commitment]) : []),
-    ...(profile.isSubstitute ? [SUBSTITUTE_KEY] : []),
+    ...(profile.isSubstitute ? [SUBSTITUTE_KEY, ...buildSubstituteKeys(musicKeys)] : []),
   ];
 }

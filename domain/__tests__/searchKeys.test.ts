@@ -26,4 +26,10 @@ describe('buildSearchKeys', () => {
   it('returns a key for a substitute', () => {
     expect(buildSearchKeys({ ...EMPTY_PROFILE, isSubstitute: true })).toEqual(['substitute']);
   });
+
+  it("repeats a substitute's instrument key with the substitute prefix", () => {
+    const profile = { ...EMPTY_PROFILE, instruments: ['drums'], isSubstitute: true };
+
+    expect(buildSearchKeys(profile)).toEqual(['i:drums', 'substitute', 'substitute|i:drums']);
+  });
 });

@@ -11,6 +11,7 @@ import {
   buildGenreKeys,
   buildInstrumentKeys,
   buildPairKeys,
+  buildSubstituteKeys,
   SUBSTITUTE_KEY,
 } from '../searchKeys';
 import { DAY_MS, type EpochMs } from '../time';
@@ -94,12 +95,11 @@ function listSearchKeyOptions(filters: ProfileFilters): string[][] {
     buildInstrumentKeys(filters.instruments),
     buildGenreKeys(filters.genres),
   ].sort((first, second) => first.length - second.length);
-  return [
-    buildPairKeys(filters.instruments, filters.genres),
-    ...singleValueOptions,
-    filters.isSubstitute ? [SUBSTITUTE_KEY] : [],
-    buildCommitmentKeys(filters.commitments),
-  ].filter((keys) => keys.length > 0);
+  const musicOptions = [buildPairKeys(filters.instruments, filters.genres), ...singleValueOptions];
+  const options = filters.isSubstitute
+    ? [...musicOptions.map(buildSubstituteKeys), [SUBSTITUTE_KEY]]
+    : [...musicOptions, buildCommitmentKeys(filters.commitments)];
+  return options.filter((keys) => keys.length > 0);
 }
 
 /**

@@ -106,7 +106,7 @@ describe('planIndexedFilters', () => {
   it.each([
     [{}, []],
     [{ instruments: ['drums'], genres: ['jazz'] }, ['i:drums|g:jazz']],
-    [{ instruments: ['drums'], isSubstitute: true }, ['i:drums']],
+    [{ instruments: ['drums'], isSubstitute: true }, ['substitute|i:drums']],
     [{ commitments: ['for_fun'] }, ['c:for_fun']],
     [{ commitments: ['for_fun'], isSubstitute: true }, ['substitute']],
   ])('plans %j as the search keys %j', (filters, expected) => {
