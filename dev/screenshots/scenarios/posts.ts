@@ -105,18 +105,6 @@ const SCENARIOS: PostScenario[] = [
   },
   { name: 'photo', path: getPostPath('used-guitars', '/photos?index=2'), loadedText: '3 / 9' },
   {
-    name: 'carousel',
-    path: getPostPath('used-guitars'),
-    loadedText: '1 / 9',
-    async prepare(page) {
-      await page.mouse.move(330, 200);
-      await page.mouse.down();
-      await page.mouse.move(40, 200, { steps: 12 });
-      await page.mouse.up();
-      await page.getByText('2 / 9').waitFor();
-    },
-  },
-  {
     name: 'photo-zoomed',
     path: getPostPath('used-guitars', '/photos'),
     loadedText: '1 / 9',

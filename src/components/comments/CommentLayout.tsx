@@ -61,7 +61,7 @@ export default function CommentLayout({
               {author?.name ?? t('common.deletedProfile')}
             </AppText>
           )}
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant="caption" color="onSurfaceVariant" style={styles.detail}>
             {detail}
           </AppText>
         </View>
@@ -86,4 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, minHeight: 22 },
   name: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
 }));

@@ -1,17 +1,8 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, type RefObject } from 'react';
 
-/** The first scroll uses estimated heights. The second has the row's measured height. */
-async function centerRow(listRef: RefObject<LegendListRef | null>, index: number): Promise<void> {
-  const target = {
-    index,
-    viewPosition: 0.5,
-    viewPositionFallback: 'start',
-    animated: false,
-  } as const;
-  await listRef.current?.scrollToIndex(target);
-  await listRef.current?.scrollToIndex(target);
-}
+/** In points from the top of the list. It clears a floating header. */
+const ROW_TOP_OFFSET = 140;
 
 /**
  * Scrolls once to the row `linkedRowId`, and once to each row that the returned function names,
@@ -32,7 +23,12 @@ export function useScrollToRow(
     const index = rows.findIndex(({ id }) => id === targetIdRef.current);
     if (index === -1) return;
     targetIdRef.current = undefined;
-    void centerRow(listRef, index);
+    void listRef.current?.scrollToIndex({
+      index,
+      viewPosition: 0,
+      viewOffset: ROW_TOP_OFFSET,
+      animated: false,
+    });
   }, [listRef, rows, linkedRowId]);
 
   return (rowId) => {
