@@ -4,7 +4,14 @@ import { getEmulatorAddress } from '@dev/server/address';
 export const emulatorAddress = getEmulatorAddress();
 
 /** App tests replace the global with a fetch that can go offline. */
-export const nodeFetch = globalThis.fetch;
+const { fetch: originalFetch } = globalThis;
+
+/** Uses a connection per request, since an emulator can close an idle one just as it is reused. */
+export function nodeFetch(url, options = {}) {
+  const headers = new Headers(options.headers);
+  headers.set('Connection', 'close');
+  return originalFetch(url, { ...options, headers });
+}
 
 const { host, ports } = emulatorAddress;
 export const AUTH_URL = `http://${host}:${ports.auth}`;
