@@ -5,6 +5,7 @@ export const enChat = {
   emptyTitle: 'No chats yet',
   emptyMessage: 'Tap Message on a profile or a post, and the conversation will be here.',
   findPeople: 'Find people nearby',
+  otherProfiles: { title: 'Your other profiles', switch: 'Switch', switchTo: 'Switch to {{name}}' },
   ownText: 'You: {{text}}',
   unknownProfile: 'Chat',
   chattingAs: 'Chatting as {{name}}',

@@ -7,6 +7,11 @@ export const ptBrChat: typeof enChat = {
   emptyTitle: 'Nenhuma conversa ainda',
   emptyMessage: 'Toque em Mensagem em um perfil ou anúncio, e a conversa aparece aqui.',
   findPeople: 'Ver quem está por perto',
+  otherProfiles: {
+    title: 'Seus outros perfis',
+    switch: 'Trocar',
+    switchTo: 'Trocar para {{name}}',
+  },
   ownText: 'Você: {{text}}',
   unknownProfile: 'Conversa',
   chattingAs: 'Como {{name}}',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@domain/chat';
 import ConversationRow from '@/components/chat/ConversationRow';
+import OtherProfilesUnread from '@/components/chat/OtherProfilesUnread';
 import NotificationBell from '@/components/notifications/NotificationBell';
 import ProfileRowsSkeleton from '@/components/skeletons/ProfileRowsSkeleton';
 import EmptyView from '@/components/ui/EmptyView';
@@ -35,6 +36,7 @@ export default function ChatListScreen(): ReactElement {
       title={t('shell.tabs.chats')}
       subtitle={subtitle}
       headerActions={<NotificationBell />}
+      listHeader={<OtherProfilesUnread />}
       list={conversations}
       getItemKey={({ id }) => id}
       renderItem={renderRow}
