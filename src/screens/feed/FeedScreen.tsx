@@ -1,6 +1,5 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
-import { router, useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listFeedFilters, type FeedFilter, type FeedSegment } from '@domain/feed/feedFilter';
 import type { Post } from '@domain/post';
@@ -20,6 +19,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSearchArea } from '@/contexts/SearchAreaContext';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useFeed } from '@/hooks/feed/useFeed';
+import { useTabListRef } from '@/hooks/useTabListRef';
 import { spacing } from '@/theme/spacing';
 
 const SEGMENTS: FeedSegment[] = ['nearby', 'network'];
@@ -36,8 +36,7 @@ export default function FeedScreen(): ReactElement {
   const filter = filters.includes(selectedFilter) ? selectedFilter : 'all';
   const isAgenda = filter === 'gig_event';
   const feed = useFeed(segment, filter);
-  const listRef = useRef<LegendListRef>(null);
-  useScrollToTop(listRef);
+  const listRef = useTabListRef();
 
   function getSummary(): string {
     if (segment === 'network') return t('feed.networkSummary');

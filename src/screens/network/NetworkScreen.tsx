@@ -1,6 +1,4 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
-import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProfileNetwork } from '@domain/connection';
 import type { Post } from '@domain/post';
@@ -22,6 +20,7 @@ import { useActiveProfile } from '@/contexts/SessionContext';
 import { useFeed } from '@/hooks/feed/useFeed';
 import { useNetwork } from '@/hooks/network/networkQueries';
 import { useNetworkMembers, type NetworkMember } from '@/hooks/network/useNetworkMembers';
+import { useTabListRef } from '@/hooks/useTabListRef';
 
 const LIST_NAMES: Record<NetworkSegment, keyof ProfileNetwork | null> = {
   connected: 'connectedIds',
@@ -38,8 +37,7 @@ export default function NetworkScreen(): ReactElement {
   const isActivity = segment === 'activity';
   const members = useNetworkMembers(LIST_NAMES[segment]);
   const activity = useFeed('network', 'all', isActivity);
-  const listRef = useRef<LegendListRef>(null);
-  useScrollToTop(listRef);
+  const listRef = useTabListRef();
 
   const connectionCount = network?.connectedIds.length ?? 0;
   const summary = joinDetails(
