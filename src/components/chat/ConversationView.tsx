@@ -19,6 +19,7 @@ import MessageMenu from './MessageMenu';
 import { buildMessageRows } from './messageRows';
 import OriginPostCard from './OriginPostCard';
 import UnavailableConversation from './UnavailableConversation';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 
 type Props = { otherProfileId: string; linkedPostId: string | null };
 
@@ -40,6 +41,7 @@ export default function ConversationView({ otherProfileId, linkedPostId }: Props
     hasOlderMessages: !!messages.hasNextPage,
     outbox,
   });
+  useMessageAnnouncement(rows.at(-1));
   const menuRow = rows.find(({ id }) => id === menu.messageId);
 
   function sendMessage(text: string): void {

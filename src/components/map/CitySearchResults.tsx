@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { City } from '@domain/city';
 import { searchCityIndex } from '@domain/citySearch';
+import { useAnnouncement } from '@/components/ui/accessibility';
 import Banner from '@/components/ui/Banner';
 import ListRow from '@/components/ui/ListRow';
 import ListSection from '@/components/ui/ListSection';
@@ -14,9 +15,10 @@ export default function CitySearchResults({ query, onSelect }: Props): ReactElem
   const { t } = useTranslation();
   const cityIndex = useCityIndex();
   const searchText = query.trim();
-  if (searchText === '' || !cityIndex) return null;
+  const cities = cityIndex && searchText !== '' ? searchCityIndex(cityIndex, searchText) : null;
+  useAnnouncement(cities ? t('common.resultCount', { count: cities.length }) : undefined);
+  if (!cities) return null;
 
-  const cities = searchCityIndex(cityIndex, searchText);
   if (cities.length === 0) {
     return (
       <Banner

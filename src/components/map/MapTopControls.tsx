@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NotificationBell from '@/components/notifications/NotificationBell';
-import { joinAccessibilityLabel } from '@/components/ui/accessibility';
+import { joinAccessibilityLabel, useAnnouncement } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
 import AppText from '@/components/ui/AppText';
@@ -33,6 +33,7 @@ function SearchButton({ search }: { search: MapSearchState }): ReactElement {
   const areaName = useSearchArea().cityName ?? t('map.yourArea');
   const total = `${profiles.length}${result?.isTruncated ? '+' : ''}`;
   const status = isLoading ? t('map.searching') : result && t('map.nearbyCount', { total });
+  useAnnouncement(useIsFocused() ? status : undefined);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
     <AppPressable

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '@/components/ui/accessibility';
 import EmptyView from '@/components/ui/EmptyView';
 import { useProfileNameSearch } from '@/hooks/profiles/useProfileNameSearch';
 import ProfileResultList from './ProfileResultList';
@@ -9,6 +10,7 @@ type Props = { query: string; onOpenCitySearch: () => void };
 export default function NameSearchResults({ query, onOpenCitySearch }: Props): ReactElement {
   const { t } = useTranslation();
   const { data = [], isLoading, error, retry } = useProfileNameSearch(query);
+  useAnnouncement(isLoading || error ? undefined : t('common.resultCount', { count: data.length }));
   return (
     <ProfileResultList
       isNameSearch

@@ -1,5 +1,7 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 import type { PostComment } from '@domain/comment';
 import { unsentCommentSchema, type UnsentComment } from '@domain/commentRows';
@@ -51,6 +53,7 @@ type CommentSender = {
 };
 
 export function useCommentSender(): CommentSender {
+  const { t } = useTranslation();
   const { api, localStore } = useServices();
   const queryClient = useQueryClient();
   const profileId = useActiveProfile().id;
@@ -70,6 +73,7 @@ export function useCommentSender(): CommentSender {
     onSuccess(comment) {
       cacheSavedComment(queryClient, comment);
       removeUnsentComment(localStore, profileId, comment.id);
+      AccessibilityInfo.announceForAccessibility(t('comments.sent'));
     },
   });
 

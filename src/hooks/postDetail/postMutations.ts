@@ -37,11 +37,15 @@ export function useSetPostFilled({
   id: postId,
   profileId,
 }: Post): UseMutationResult<Post, Error, boolean> {
+  const { t } = useTranslation();
   const { api } = useServices();
   const applyPostChange = useApplyPostChange();
   return useMutation({
     mutationFn: (isFilled) => api.setPostFilled({ profileId, postId, isFilled }),
-    onSuccess: applyPostChange,
+    onSuccess(post, isFilled) {
+      applyPostChange(post);
+      showToast(isFilled ? t('posts.fill.done') : t('posts.fill.reopened'));
+    },
   });
 }
 

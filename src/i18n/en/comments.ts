@@ -19,6 +19,7 @@ export const enComments = {
   deleteMessage: "This can't be undone.",
   deleting: 'Deleting…',
   sending: 'Sending…',
+  sent: 'Comment sent',
   notSent: 'Not sent',
   interrupted: "This comment didn't go through.",
   discardTitle: 'Discard this comment?',

@@ -33,7 +33,12 @@ export const enPosts = {
     days: '{{days}} days',
     done: 'Renewed until {{date}}',
   },
-  fill: { action: 'Mark as filled', reopen: 'Reopen' },
+  fill: {
+    action: 'Mark as filled',
+    reopen: 'Reopen',
+    done: "Marked as filled. It's out of the feeds.",
+    reopened: 'Post reopened',
+  },
   delete: {
     action: 'Delete post',
     title: 'Delete this post?',

@@ -21,6 +21,7 @@ export const ptBrComments: typeof enComments = {
   deleteMessage: 'Não dá para desfazer.',
   deleting: 'Excluindo…',
   sending: 'Enviando…',
+  sent: 'Comentário enviado',
   notSent: 'Não enviado',
   interrupted: 'Este comentário não chegou a ser publicado.',
   discardTitle: 'Descartar este comentário?',

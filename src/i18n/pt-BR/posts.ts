@@ -35,7 +35,12 @@ export const ptBrPosts: typeof enPosts = {
     days: '{{days}} dias',
     done: 'Renovado até {{date}}',
   },
-  fill: { action: 'Marcar como preenchido', reopen: 'Reabrir' },
+  fill: {
+    action: 'Marcar como preenchido',
+    reopen: 'Reabrir',
+    done: 'Marcado como preenchido. O anúncio saiu do feed.',
+    reopened: 'Anúncio reaberto',
+  },
   delete: {
     action: 'Excluir anúncio',
     title: 'Excluir este anúncio?',

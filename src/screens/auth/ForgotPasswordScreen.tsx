@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { emailFormSchema } from '@domain/credentialSchemas';
 import CredentialFormScreen from '@/components/auth/CredentialFormScreen';
 import SingleEmailField from '@/components/auth/SingleEmailField';
+import { useAnnouncement } from '@/components/ui/accessibility';
 import EmptyView from '@/components/ui/EmptyView';
 import { navigateBack } from '@/components/ui/navigateBack';
 import ScrollScreen from '@/components/ui/ScrollScreen';
@@ -19,6 +20,7 @@ export default function ForgotPasswordScreen(): ReactElement {
   const form = useCredentialForm(emailFormSchema, { email }, (values) =>
     auth.sendPasswordReset(values.email, language),
   );
+  useAnnouncement(form.submittedValues ? t('auth.checkEmail') : undefined);
 
   if (form.submittedValues) {
     return (
