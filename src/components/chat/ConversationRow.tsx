@@ -8,10 +8,12 @@ import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppPressable from '@/components/ui/AppPressable';
 import AppText from '@/components/ui/AppText';
 import CountBadge from '@/components/ui/CountBadge';
+import TruncatedText from '@/components/ui/TruncatedText';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useChatProfile } from '@/hooks/chat/useChatProfile';
 import { useOutboxState } from '@/hooks/chat/useOutbox';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import ChatAvatar from './ChatAvatar';
 import { useChatName } from './useChatName';
@@ -20,6 +22,7 @@ type Props = { conversation: Conversation; unreadCount: number };
 
 export default function ConversationRow({ conversation, unreadCount }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const profileId = useActiveProfile().id;
   const otherProfileId = getOtherProfileId(conversation, profileId);
   const otherProfile = useChatProfile(otherProfileId);
@@ -47,28 +50,28 @@ export default function ConversationRow({ conversation, unreadCount }: Props): R
     >
       <ChatAvatar profile={otherProfile} size="large" />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText
+        <View style={!isLargeText && styles.line}>
+          <TruncatedText
             variant="headline"
             color={otherProfile ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}
-            style={styles.text}
+            lineCount={1}
+            style={!isLargeText && styles.text}
           >
             {name}
-          </AppText>
+          </TruncatedText>
           <AppText variant="caption" color="onSurfaceVariant">
             {timeText}
           </AppText>
         </View>
         <View style={styles.line}>
-          <AppText
+          <TruncatedText
             variant={isUnread ? 'subheadBold' : 'subhead'}
             color={hasFailed ? 'error' : previewColor}
-            numberOfLines={1}
+            lineCount={1}
             style={styles.text}
           >
             {preview}
-          </AppText>
+          </TruncatedText>
           <CountBadge count={unreadCount} />
         </View>
       </View>

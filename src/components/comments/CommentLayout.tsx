@@ -6,6 +6,7 @@ import SkeletonBlock from '@/components/skeletons/SkeletonBlock';
 import AppPressable from '@/components/ui/AppPressable';
 import AppText from '@/components/ui/AppText';
 import Avatar, { type AvatarProfile } from '@/components/ui/Avatar';
+import TruncatedText from '@/components/ui/TruncatedText';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { radii } from '@/theme/radii';
@@ -57,9 +58,9 @@ export default function CommentLayout({
           {author === undefined ? (
             <SkeletonBlock width={96} height={12} />
           ) : (
-            <AppText variant="subheadBold" numberOfLines={1} style={styles.name}>
+            <TruncatedText variant="subheadBold" lineCount={1} style={styles.name}>
               {author?.name ?? t('common.deletedProfile')}
-            </AppText>
+            </TruncatedText>
           )}
           <AppText variant="caption" color="onSurfaceVariant" style={styles.detail}>
             {detail}
@@ -84,7 +85,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   avatarColumn: { width: MIN_TOUCH_SIZE },
   content: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, minHeight: 22 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    minHeight: 22,
+  },
   name: { flexShrink: 1 },
   detail: { flexShrink: 0 },
 }));

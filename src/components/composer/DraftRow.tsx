@@ -10,6 +10,7 @@ import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/toast';
+import TruncatedText from '@/components/ui/TruncatedText';
 import { useServices } from '@/contexts/ServicesContext';
 import { useConfirmDiscardDraft } from '@/hooks/composer/useConfirmDiscardDraft';
 import { useDraftPublication } from '@/hooks/composer/useDraftPublication';
@@ -66,9 +67,9 @@ export default function DraftRow({ draft }: { draft: PostDraft }): ReactElement 
           <AppText variant="label" color={status.color}>
             {status.label}
           </AppText>
-          <AppText variant="headline" numberOfLines={2}>
+          <TruncatedText variant="headline" lineCount={2}>
             {title}
-          </AppText>
+          </TruncatedText>
         </View>
       </AppPressable>
       {draft.isUnsent ? (

@@ -10,6 +10,7 @@ import ChipGroup from '@/components/ui/ChipGroup';
 import FormTextField from '@/components/ui/FormTextField';
 import type { PostFormControl } from '@/hooks/composer/useDraftForm';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import CurrencyButton from './CurrencyButton';
 
@@ -19,6 +20,7 @@ type Props = { control: PostFormControl; countryCode: string };
 
 export default function PriceFields({ control, countryCode }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatPrice } = useFormatters();
   const [priceText, discountText] = useWatch({ control, name: ['price', 'discountPct'] });
   const currency = useController({ control, name: 'currency' }).field;
@@ -43,7 +45,7 @@ export default function PriceFields({ control, countryCode }: Props): ReactEleme
 
   return (
     <View style={styles.fields}>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <FormTextField
           control={control}
           name="price"
@@ -59,7 +61,7 @@ export default function PriceFields({ control, countryCode }: Props): ReactEleme
               onChange={currency.onChange}
             />
           }
-          style={styles.price}
+          style={!isLargeText && styles.price}
         />
         <FormTextField
           control={control}
@@ -73,7 +75,7 @@ export default function PriceFields({ control, countryCode }: Props): ReactEleme
               %
             </AppText>
           }
-          style={styles.discount}
+          style={!isLargeText && styles.discount}
         />
       </View>
       {!!priceCents && (
@@ -90,6 +92,7 @@ export default function PriceFields({ control, countryCode }: Props): ReactEleme
 const styles = StyleSheet.create({
   fields: { gap: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.lg },
   price: { flex: 3 },
   discount: { flex: 2 },
 });

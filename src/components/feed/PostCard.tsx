@@ -9,10 +9,12 @@ import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppText from '@/components/ui/AppText';
 import Avatar from '@/components/ui/Avatar';
 import Card from '@/components/ui/Card';
+import TruncatedText from '@/components/ui/TruncatedText';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { useOpenPost } from '@/hooks/posts/useOpenPost';
 import { usePostLabels } from '@/hooks/posts/usePostLabels';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import PostCardDetail from './PostCardDetail';
 
@@ -21,6 +23,7 @@ const PHOTO_FADE_MS = 150;
 /** One button that opens `post`, and that a screen reader reads as one item. */
 export default function PostCard({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const openPost = useOpenPost();
   const getDistanceLabel = useDistanceLabel();
@@ -50,28 +53,32 @@ export default function PostCard({ post }: { post: Post }): ReactElement {
         <Image source={post.thumbnailUrl} transition={PHOTO_FADE_MS} style={styles.photo} />
       )}
       <View style={styles.content}>
-        <View style={styles.header}>
+        <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
           <Avatar profile={post.author} size="small" />
           <View style={styles.author}>
-            <AppText variant="headline" numberOfLines={2}>
+            <TruncatedText variant="headline" lineCount={2}>
               {post.author.name}
-            </AppText>
-            <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            </TruncatedText>
+            <TruncatedText variant="caption" color="onSurfaceVariant" lineCount={2}>
               {origin}
-            </AppText>
+            </TruncatedText>
           </View>
-          <AppText variant="label" color="primary" align="right" style={styles.category}>
+          <AppText
+            variant="label"
+            color="primary"
+            style={isLargeText ? styles.fullWidthCategory : styles.category}
+          >
             {labels.category}
           </AppText>
         </View>
         <View style={styles.summary}>
-          <AppText variant="heading" numberOfLines={3}>
+          <TruncatedText variant="heading" lineCount={3}>
             {post.title}
-          </AppText>
+          </TruncatedText>
           {!post.thumbnailUrl && !!post.body && (
-            <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={2}>
+            <TruncatedText variant="subhead" color="onSurfaceVariant" lineCount={2}>
               {post.body}
-            </AppText>
+            </TruncatedText>
           )}
           <PostPrice post={post} />
           {!!eventDate && <PostCardDetail icon="calendar" text={eventDate} />}
@@ -93,7 +100,9 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, padding: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
   author: { flex: 1 },
-  category: { maxWidth: '40%' },
+  category: { maxWidth: '40%', textAlign: 'right' },
+  wrappingHeader: { flexWrap: 'wrap' },
+  fullWidthCategory: { width: '100%' },
   summary: { gap: 6 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 }));

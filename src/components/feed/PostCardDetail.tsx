@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppIcon from '@/components/ui/AppIcon';
-import AppText from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/icons';
+import TruncatedText from '@/components/ui/TruncatedText';
 
 type Props = { icon: IconName; text: string };
 
@@ -10,9 +10,9 @@ export default function PostCardDetail({ icon, text }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <AppIcon name={icon} size={20} color="onSurfaceVariant" />
-      <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={2} style={styles.text}>
+      <TruncatedText variant="subhead" color="onSurfaceVariant" lineCount={2} style={styles.text}>
         {text}
-      </AppText>
+      </TruncatedText>
     </View>
   );
 }

@@ -8,10 +8,10 @@ import ActivityLine from '@/components/profiles/ActivityLine';
 import { joinAccessibilityLabel, useAnnouncement } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
-import AppText from '@/components/ui/AppText';
 import Avatar from '@/components/ui/Avatar';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
+import TruncatedText from '@/components/ui/TruncatedText';
 import { useAccountData } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { useOpenProfile } from '@/hooks/profiles/useOpenProfile';
@@ -42,15 +42,15 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
       >
         <Avatar profile={profile} size="large" />
         <View style={styles.text}>
-          <AppText variant="label" color={getProfileGroup(type)} numberOfLines={1}>
+          <TruncatedText variant="label" color={getProfileGroup(type)} lineCount={1}>
             {overline}
-          </AppText>
-          <AppText variant="heading" numberOfLines={2}>
+          </TruncatedText>
+          <TruncatedText variant="heading" lineCount={2}>
             {name}
-          </AppText>
-          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={1}>
+          </TruncatedText>
+          <TruncatedText variant="subhead" color="onSurfaceVariant" lineCount={1}>
             {summary || `@${profile.handle}`}
-          </AppText>
+          </TruncatedText>
         </View>
         <AppIcon name="chevronRight" size={20} color="onSurfaceVariant" />
       </AppPressable>

@@ -12,6 +12,7 @@ import AppText from '@/components/ui/AppText';
 import Avatar from '@/components/ui/Avatar';
 import Card from '@/components/ui/Card';
 import { showToast } from '@/components/ui/toast';
+import TruncatedText from '@/components/ui/TruncatedText';
 import { useChatProfile } from '@/hooks/chat/useChatProfile';
 import {
   describeNotification,
@@ -74,9 +75,13 @@ export default function NotificationRow({ notification }: Props): ReactElement {
       <View style={styles.text}>
         <AppText variant={isRead ? 'subhead' : 'subheadBold'}>{title}</AppText>
         {!!excerpt && (
-          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={target?.post ? 1 : 2}>
+          <TruncatedText
+            variant="subhead"
+            color="onSurfaceVariant"
+            lineCount={target?.post ? 1 : 2}
+          >
             {excerpt}
-          </AppText>
+          </TruncatedText>
         )}
         <View style={styles.ageLine}>
           <AppIcon name={NOTIFICATION_ICONS[kind]} size={14} color={accentColor} />

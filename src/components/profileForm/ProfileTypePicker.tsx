@@ -8,6 +8,7 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import ListSection from '@/components/ui/ListSection';
 import ProfileTypeBadge from '@/components/ui/ProfileTypeBadge';
+import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -18,6 +19,7 @@ type Props = { onSelect: (type: ProfileType) => void };
 
 export default function ProfileTypePicker({ onSelect }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function selectType(type: ProfileType): void {
     playSelectionHaptic();
@@ -33,7 +35,7 @@ export default function ProfileTypePicker({ onSelect }: Props): ReactElement {
             accessibilityLabel={t(`catalog.profileType.${type}`)}
             accessibilityHint={t(`profileForm.type.descriptions.${type}`)}
             onPress={() => selectType(type)}
-            style={styles.card}
+            style={[styles.card, isLargeText && styles.fullWidthCard]}
           >
             <ProfileTypeBadge type={type} size={52} style={styles.cardBadge} />
             <AppText variant="heading">{t(`catalog.profileType.${type}`)}</AppText>
@@ -70,6 +72,7 @@ export default function ProfileTypePicker({ onSelect }: Props): ReactElement {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: { flexGrow: 1, flexBasis: 130, gap: 2 },
+  fullWidthCard: { flexBasis: '100%' },
   cardBadge: { marginBottom: spacing.sm },
   row: {
     flexDirection: 'row',

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import { joinAccessibilityLabel } from './accessibility';
 import AppPressable from './AppPressable';
-import AppText from './AppText';
 import Avatar, { type AvatarProfile } from './Avatar';
+import TruncatedText from './TruncatedText';
 
 type Props = AccessibilityProps & {
   /** null shows "Deleted profile". */
@@ -29,30 +30,31 @@ export default function AvatarRow({
   ...accessibilityProps
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = profile?.name ?? t('common.deletedProfile');
   const contentProps = {
     accessibilityLabel: joinAccessibilityLabel(name, subtitle),
-    style: styles.content,
+    style: [styles.content, isLargeText && styles.fullWidthContent],
     ...accessibilityProps,
   };
   const content = (
     <>
       <Avatar profile={profile} />
       <View style={styles.text}>
-        <AppText variant="headline" numberOfLines={2}>
+        <TruncatedText variant="headline" lineCount={2}>
           {name}
-        </AppText>
+        </TruncatedText>
         {!!subtitle && (
-          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
+          <TruncatedText variant="subhead" color="onSurfaceVariant" lineCount={subtitleLineCount}>
             {subtitle}
-          </AppText>
+          </TruncatedText>
         )}
       </View>
       {trailing}
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {onPress ? (
         <AppPressable onPress={() => onPress()} {...contentProps}>
           {content}
@@ -76,5 +78,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  fullWidthContent: { flexBasis: '100%' },
   text: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { useThemeColors } from '@/theme/useThemeColors';
 import { joinAccessibilityLabel } from './accessibility';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
+import TruncatedText from './TruncatedText';
 
 type Props = {
   /** The line in capitals above the title. */
@@ -44,13 +45,13 @@ export default function TimelineEntry({
         <AppText variant="label" color={labelColor}>
           {label}
         </AppText>
-        <AppText variant="headline" numberOfLines={2}>
+        <TruncatedText variant="headline" lineCount={2}>
           {title}
-        </AppText>
+        </TruncatedText>
         {!!subtitle && (
-          <AppText variant="subhead" color="onSurfaceVariant" numberOfLines={2}>
+          <TruncatedText variant="subhead" color="onSurfaceVariant" lineCount={2}>
             {subtitle}
-          </AppText>
+          </TruncatedText>
         )}
       </View>
       {!!imageUrl && <Image source={imageUrl} recyclingKey={imageUrl} style={styles.image} />}
