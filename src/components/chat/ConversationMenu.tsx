@@ -18,7 +18,7 @@ export default function ConversationMenu({ profileId, profile }: Props): ReactEl
   const viewAction: MenuAction = {
     label: t('chat.viewProfile'),
     icon: 'person',
-    onPress: () => router.push(`/profile/${profileId}`),
+    onPress: () => router.navigate(`/profile/${profileId}`),
   };
   const reportAction = buildReportAction({ type: 'profile', id: profileId });
   const blockAction = buildBlockAction({ id: profileId, name });

@@ -24,7 +24,7 @@ export default function ConversationTitle({ profile }: Props): ReactElement {
     <AppPressable
       accessibilityLabel={joinAccessibilityLabel(name, subtitle)}
       disabled={!profile}
-      onPress={() => profile && router.push(`/profile/${profile.id}`)}
+      onPress={() => profile && router.navigate(`/profile/${profile.id}`)}
       style={styles.title}
     >
       <ChatAvatar profile={profile} size="medium" />

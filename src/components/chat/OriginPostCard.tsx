@@ -29,7 +29,7 @@ export default function OriginPostCard({ postId }: { postId: string }): ReactEle
     <Card
       hasPadding={false}
       accessibilityLabel={joinAccessibilityLabel(t('chat.aboutPost'), post.title)}
-      onPress={() => router.push(`/post/${postId}`)}
+      onPress={() => router.navigate(`/post/${postId}`)}
       style={[styles.card, { marginHorizontal }]}
     >
       <View style={styles.thumbnail}>

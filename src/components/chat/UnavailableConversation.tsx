@@ -12,7 +12,10 @@ export default function UnavailableConversation({ reason }: Props): ReactElement
   const isInvalidLink = reason === 'invalidLink';
   const action =
     reason === 'blockedByUser'
-      ? { label: t('chat.showBlockedProfiles'), onPress: () => router.push('/settings/blocked') }
+      ? {
+          label: t('chat.showBlockedProfiles'),
+          onPress: () => router.navigate('/settings/blocked'),
+        }
       : { label: t('chat.showChats'), onPress: () => router.dismissTo('/chats') };
   return (
     <ScrollScreen headerVariant="compact">

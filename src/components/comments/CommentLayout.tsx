@@ -46,7 +46,7 @@ export default function CommentLayout({
       {author ? (
         <AppPressable
           accessibilityLabel={author.name}
-          onPress={() => router.push(`/profile/${author.id}`)}
+          onPress={() => router.navigate(`/profile/${author.id}`)}
         >
           {avatar}
         </AppPressable>

@@ -50,7 +50,7 @@ export default function DraftRow({ draft }: { draft: PostDraft }): ReactElement 
     <View style={styles.row}>
       <AppPressable
         accessibilityLabel={joinAccessibilityLabel(title, status.label)}
-        onPress={() => router.push(`/compose?draftId=${draft.id}`)}
+        onPress={() => router.navigate(`/compose?draftId=${draft.id}`)}
         style={styles.content}
       >
         <View style={styles.cover}>

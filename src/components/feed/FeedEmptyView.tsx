@@ -26,11 +26,14 @@ export default function FeedEmptyView({ segment, filter }: Props): ReactElement 
         icon: 'music',
         title: t('feed.empty.matchesTitle'),
         message: t('feed.empty.matchesMessage'),
-        action: { label: t('feed.empty.editProfile'), onPress: () => router.push('/profile/edit') },
+        action: {
+          label: t('feed.empty.editProfile'),
+          onPress: () => router.navigate('/profile/edit'),
+        },
       };
     }
     const onPress = (): void =>
-      router.push(filter === 'all' ? '/compose' : `/compose?category=${filter}`);
+      router.navigate(filter === 'all' ? '/compose' : `/compose?category=${filter}`);
     if (filter === 'gig_event') {
       return {
         icon: 'calendar',

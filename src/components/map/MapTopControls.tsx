@@ -38,7 +38,7 @@ function SearchButton({ search }: { search: MapSearchState }): ReactElement {
   return (
     <AppPressable
       accessibilityLabel={joinAccessibilityLabel(t('common.search'), areaName, status)}
-      onPress={() => router.push('/search?focus=profiles')}
+      onPress={() => router.navigate('/search?focus=profiles')}
       style={[styles.capsule, styles.searchButton]}
     >
       {isLoading ? (

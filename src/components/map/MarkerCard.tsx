@@ -62,7 +62,7 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
             variant="secondary"
             icon="play"
             label={t('map.card.listen')}
-            onPress={() => router.push(`/video/${videoId}`)}
+            onPress={() => router.navigate(`/video/${videoId}`)}
           />
         ) : (
           <Button
@@ -78,7 +78,7 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
             icon="chat"
             label={t('map.card.message')}
             isDisabled={account.status === 'suspended'}
-            onPress={() => router.push(`/chat/${id}`)}
+            onPress={() => router.navigate(`/chat/${id}`)}
           />
         )}
       </ButtonRow>

@@ -26,7 +26,7 @@ export default function SearchStatusCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { title, action, clearFiltersAction } = useEmptyAreaPrompt(() =>
-    router.push('/search?focus=cities'),
+    router.navigate('/search?focus=cities'),
   );
 
   if (search.isError) {

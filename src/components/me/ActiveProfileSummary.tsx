@@ -40,7 +40,7 @@ export default function ActiveProfileSummary(): ReactElement {
             icon="moderation"
             title={t('profiles.me.moderation')}
             subtitle={t('profiles.me.moderationHint')}
-            onPress={() => router.push('/moderation')}
+            onPress={() => router.navigate('/moderation')}
           />
         </Card>
       )}

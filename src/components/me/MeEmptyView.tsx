@@ -29,7 +29,7 @@ export default function MeEmptyView({ segment }: Props): ReactElement {
           isCompact
           icon="add"
           label={t('profiles.me.createPost')}
-          onPress={() => router.push('/compose')}
+          onPress={() => router.navigate('/compose')}
         />
       )}
       {segment === 'interested' && (

@@ -20,7 +20,7 @@ export default function MeHeaderActions(): ReactElement {
     {
       label: t('profiles.me.view'),
       icon: 'person',
-      onPress: () => router.push(`/profile/${profile.id}`),
+      onPress: () => router.navigate(`/profile/${profile.id}`),
     },
     {
       label: t('profiles.share'),
@@ -42,7 +42,7 @@ export default function MeHeaderActions(): ReactElement {
       <IconButton
         icon="settings"
         label={t('profiles.me.settings')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
       <ActionMenuButton title={profile.name} actions={actions} isLoading={isDeleting} />
     </>

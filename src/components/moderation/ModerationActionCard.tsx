@@ -91,7 +91,7 @@ export default function ModerationActionCard({
           variant="secondary"
           label={t('safety.moderation.reportCount', { count: action.reportIds.length })}
           icon="report"
-          onPress={() => router.push(`/moderation/${reportId}`)}
+          onPress={() => router.navigate(`/moderation/${reportId}`)}
         />
         {!isUndone && (
           <Button

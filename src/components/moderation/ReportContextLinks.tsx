@@ -17,20 +17,20 @@ export default function ReportContextLinks({ report }: { report: Report }): Reac
         <ListRow
           icon="feed"
           title={t('safety.moderation.openPost')}
-          onPress={() => router.push(`/post/${targetId}`)}
+          onPress={() => router.navigate(`/post/${targetId}`)}
         />
       )}
       {targetType === 'comment' && (
         <ListRow
           icon="comment"
           title={t('safety.moderation.openComment')}
-          onPress={() => router.push(`/post/${postId}?commentId=${targetId}`)}
+          onPress={() => router.navigate(`/post/${postId}?commentId=${targetId}`)}
         />
       )}
       <ListRow
         icon="person"
         title={t('safety.moderation.openProfile')}
-        onPress={() => router.push(`/profile/${targetProfileId}`)}
+        onPress={() => router.navigate(`/profile/${targetProfileId}`)}
       />
     </ListSection>
   );

@@ -19,7 +19,7 @@ export default function ConnectionRow({ id, profile }: NetworkMember): ReactElem
           icon="chat"
           variant="tonal"
           label={t('network.messageLabel', { name })}
-          onPress={() => router.push(`/chat/${id}`)}
+          onPress={() => router.navigate(`/chat/${id}`)}
         />
       )}
       <IconButton

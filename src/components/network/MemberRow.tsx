@@ -25,7 +25,7 @@ export default function MemberRow({ profile, children }: Props): ReactElement {
     <AvatarRow
       profile={profile}
       subtitle={joinDetails(role, getDistanceLabel(profile))}
-      onPress={() => router.push(`/profile/${profile.id}`)}
+      onPress={() => router.navigate(`/profile/${profile.id}`)}
       actions={children}
     />
   );

@@ -12,7 +12,7 @@ export default function NotificationBell(): ReactElement {
       icon="bell"
       label={t('notifications.title')}
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

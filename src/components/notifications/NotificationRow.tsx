@@ -48,7 +48,7 @@ export default function NotificationRow({ notification }: Props): ReactElement {
     markNotificationRead(notification);
     if (target?.post) cachePost(queryClient, target.post);
     if (isGone) showToast(goneMessage);
-    else router.push(getNotificationPath(notification));
+    else router.navigate(getNotificationPath(notification));
   }
 
   if (actor === undefined) {

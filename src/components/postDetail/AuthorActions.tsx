@@ -33,7 +33,7 @@ export default function AuthorActions({ post, state }: Props): ReactElement {
           {...buttonProps}
           icon="edit"
           label={t('common.edit')}
-          onPress={() => router.push(`/compose?postId=${post.id}`)}
+          onPress={() => router.navigate(`/compose?postId=${post.id}`)}
         />
         <Button
           {...buttonProps}
@@ -58,14 +58,14 @@ export default function AuthorActions({ post, state }: Props): ReactElement {
           icon="star"
           title={t('posts.interest.title')}
           value={String(interestCount)}
-          onPress={() => router.push(`/post/${post.id}/interested`)}
+          onPress={() => router.navigate(`/post/${post.id}/interested`)}
         />
         {isSeeking && state === 'active' && (
           <ListRow
             icon="radius"
             title={t('posts.matches.title')}
             subtitle={t('posts.matches.hint')}
-            onPress={() => router.push(`/post/${post.id}/matches`)}
+            onPress={() => router.navigate(`/post/${post.id}/matches`)}
           />
         )}
       </ListSection>

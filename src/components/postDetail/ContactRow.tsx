@@ -18,7 +18,7 @@ export default function ContactRow({ profile, subtitle, postId }: Props): ReactE
 
   function openRoute(path: string): void {
     cacheProfile(queryClient, profile);
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

@@ -21,7 +21,7 @@ export default function MatchList({ post }: { post: Post }): ReactElement {
 
   const editAction = {
     label: t('posts.matches.editPost'),
-    onPress: () => router.push(`/compose?postId=${post.id}`),
+    onPress: () => router.navigate(`/compose?postId=${post.id}`),
   };
   const widenAction = {
     label: t('posts.matches.widen', { radiusKm: RADIUS_KM.max }),

@@ -42,7 +42,7 @@ export default function PhotoCarousel({ postId, photos, thumbnailUrl }: Props): 
 
   // The photo moves with the finger, so the release of a swipe is still inside the pressable.
   function openPhoto(index: number): void {
-    if (!isSwipingRef.current) router.push(`/post/${postId}/photos?index=${index}`);
+    if (!isSwipingRef.current) router.navigate(`/post/${postId}/photos?index=${index}`);
   }
 
   return (

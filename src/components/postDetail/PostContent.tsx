@@ -70,7 +70,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
           profile={post.author}
           subtitle={joinDetails(...authorDetails)}
           trailing={<AppIcon name="chevronRight" size={20} color="outline" />}
-          onPress={() => router.push(`/profile/${post.profileId}`)}
+          onPress={() => router.navigate(`/profile/${post.profileId}`)}
         />
       </View>
       {isAuthor && state !== 'hidden' && <AuthorActions post={post} state={state} />}

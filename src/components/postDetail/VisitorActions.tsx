@@ -64,7 +64,7 @@ export default function VisitorActions({ post, isActive }: Props): ReactElement 
           icon="chat"
           label={t('posts.message')}
           isDisabled={isSuspended}
-          onPress={() => router.push(`/chat/${post.profileId}?postId=${post.id}`)}
+          onPress={() => router.navigate(`/chat/${post.profileId}?postId=${post.id}`)}
         />
       </ButtonRow>
     </ButtonRow>

@@ -17,7 +17,7 @@ export default function AccountMenuButton(): ReactElement {
       label: t('profileForm.deleteAccount'),
       icon: 'delete',
       isDestructive: true,
-      onPress: () => router.push('/delete-account'),
+      onPress: () => router.navigate('/delete-account'),
     },
   ];
   return <ActionMenuButton title={account.email} actions={actions} />;

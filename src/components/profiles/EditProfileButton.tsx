@@ -15,7 +15,7 @@ export default function EditProfileButton({ isCompact }: { isCompact?: boolean }
       label={t('profiles.edit')}
       isCompact={isCompact}
       isDisabled={!canWrite}
-      onPress={() => router.push('/profile/edit')}
+      onPress={() => router.navigate('/profile/edit')}
     />
   );
 }

@@ -41,7 +41,7 @@ export default function ProfileActions({ profile }: { profile: Profile }): React
         icon="chat"
         label={t('profiles.message')}
         isDisabled={account.status === 'suspended'}
-        onPress={() => router.push(`/chat/${profile.id}`)}
+        onPress={() => router.navigate(`/chat/${profile.id}`)}
       />
     </ButtonRow>
   );

@@ -47,7 +47,7 @@ export default function ProfileSwitcherSheet({ isVisible, onClose }: Props): Rea
 
   function addProfile(): void {
     if (profiles.length >= MAX_PROFILES_PER_ACCOUNT) setIsLimitMessageVisible(true);
-    else closeThenRun(() => router.push('/profile/new'));
+    else closeThenRun(() => router.navigate('/profile/new'));
   }
 
   return (

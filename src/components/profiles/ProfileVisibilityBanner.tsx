@@ -9,7 +9,7 @@ type Props = { profile: Profile };
 /** Tells the owner of `profile` why others cannot find it. */
 export default function ProfileVisibilityBanner({ profile }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const helpAction = { label: t('shell.getHelp'), onPress: () => router.push('/support') };
+  const helpAction = { label: t('shell.getHelp'), onPress: () => router.navigate('/support') };
   if (profile.hidden) {
     return (
       <Banner

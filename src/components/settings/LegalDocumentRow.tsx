@@ -11,7 +11,7 @@ export default function LegalDocumentRow({ id }: { id: keyof typeof ICON_NAMES }
     <ListRow
       icon={ICON_NAMES[id]}
       title={t(`legal.documents.${id}`)}
-      onPress={() => router.push(`/legal/${id}`)}
+      onPress={() => router.navigate(`/legal/${id}`)}
     />
   );
 }

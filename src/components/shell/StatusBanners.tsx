@@ -16,7 +16,7 @@ export default function StatusBanners({ offlineMessage }: Props): ReactElement {
   const session = useSession();
   const isOnline = useIsOnline();
   const isSuspended = 'account' in session && session.account.status === 'suspended';
-  const helpAction = { label: t('shell.getHelp'), onPress: () => router.push('/support') };
+  const helpAction = { label: t('shell.getHelp'), onPress: () => router.navigate('/support') };
   return (
     <>
       {!isOnline && (

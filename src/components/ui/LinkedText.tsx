@@ -28,7 +28,7 @@ export default function LinkedText({
   function getPressHandler(segment: TextSegment): (() => void) | null {
     if (segment.type === 'link') return () => openLink(segment.url);
     const profileId = segment.type === 'mention' && getMentionedProfileId?.(segment.handle);
-    return profileId ? () => router.push(`/profile/${profileId}`) : null;
+    return profileId ? () => router.navigate(`/profile/${profileId}`) : null;
   }
 
   return (

@@ -34,7 +34,7 @@ export default function VideoThumbnails({ youtubeIds }: Props): ReactElement | n
             number: index + 1,
             total: youtubeIds.length,
           })}
-          onPress={() => router.push(`/video/${videoId}`)}
+          onPress={() => router.navigate(`/video/${videoId}`)}
           style={styles.thumbnail}
         >
           <VideoPoster videoId={videoId} />

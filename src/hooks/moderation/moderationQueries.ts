@@ -81,6 +81,6 @@ export function useOpenReport(): (report: Report) => void {
   const queryClient = useQueryClient();
   return (report) => {
     queryClient.setQueryData(getReportKey(report.id), report);
-    router.push(`/moderation/${report.id}`);
+    router.navigate(`/moderation/${report.id}`);
   };
 }

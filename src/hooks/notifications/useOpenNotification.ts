@@ -26,6 +26,6 @@ export function useOpenNotification(): (notification: AppNotification) => void {
       switchProfile(recipientProfileId);
     }
     const path = getNotificationPath(notification);
-    if (isForOtherProfile || path !== pathname) router.push(path);
+    if (isForOtherProfile || path !== pathname) router.navigate(path);
   };
 }

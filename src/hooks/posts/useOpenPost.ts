@@ -8,6 +8,6 @@ export function useOpenPost(): (post: Post) => void {
   const queryClient = useQueryClient();
   return (post) => {
     cachePost(queryClient, post);
-    router.push(`/post/${post.id}`);
+    router.navigate(`/post/${post.id}`);
   };
 }

@@ -8,6 +8,6 @@ export function useOpenProfile(): (profile: Profile) => void {
   const queryClient = useQueryClient();
   return (profile) => {
     cacheProfile(queryClient, profile);
-    router.push(`/profile/${profile.id}`);
+    router.navigate(`/profile/${profile.id}`);
   };
 }

@@ -49,7 +49,7 @@ export function useSafetyActions(): SafetyActions {
     buildReportAction: (target) => ({
       label: t('safety.report.action'),
       icon: 'report',
-      onPress: () => router.push({ pathname: '/report', params: target }),
+      onPress: () => router.navigate({ pathname: '/report', params: target }),
     }),
     buildBlockAction: (target) => ({
       label: t('safety.block.action'),

@@ -15,7 +15,7 @@ export default function SignInLinkScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useCredentialForm(emailFormSchema, { email }, async (values) => {
     await api.requestSignInLink({ email: values.email, language });
-    router.push({ pathname: '/sign-in-code', params: { email: values.email } });
+    router.navigate({ pathname: '/sign-in-code', params: { email: values.email } });
   });
 
   return (

@@ -16,7 +16,7 @@ export default function SignInScreen(): ReactElement {
   );
 
   function openWithEmail(pathname: string): void {
-    router.push({ pathname, params: { email: form.getValues('email') } });
+    router.navigate({ pathname, params: { email: form.getValues('email') } });
   }
 
   return (

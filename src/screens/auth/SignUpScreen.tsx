@@ -20,7 +20,7 @@ export default function SignUpScreen(): ReactElement {
   });
 
   function openSignInLink(): void {
-    router.push({ pathname: '/sign-in-link', params: { email: form.getValues('email') } });
+    router.navigate({ pathname: '/sign-in-link', params: { email: form.getValues('email') } });
   }
 
   return (

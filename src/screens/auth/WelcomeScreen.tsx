@@ -24,11 +24,11 @@ export default function WelcomeScreen(): ReactElement {
         </View>
       </View>
       <View style={styles.group}>
-        <Button label={t('auth.createAccount')} onPress={() => router.push('/sign-up')} />
+        <Button label={t('auth.createAccount')} onPress={() => router.navigate('/sign-up')} />
         <Button
           variant="secondary"
           label={t('auth.signIn')}
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       </View>
     </ScrollScreen>

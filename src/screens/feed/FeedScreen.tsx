@@ -61,7 +61,7 @@ export default function FeedScreen(): ReactElement {
             icon="add"
             label={t('feed.newPost')}
             isDisabled={isSuspended}
-            onPress={() => router.push('/compose')}
+            onPress={() => router.navigate('/compose')}
           />
         </>
       }

@@ -33,7 +33,7 @@ export default function NotificationListScreen(): ReactElement {
         <IconButton
           icon="settings"
           label={t('notifications.openSettings')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
       }
       listHeader={
@@ -44,7 +44,7 @@ export default function NotificationListScreen(): ReactElement {
               <ListRow
                 icon="hide"
                 title={t('safety.notices.title')}
-                onPress={() => router.push('/hidden-content')}
+                onPress={() => router.navigate('/hidden-content')}
               />
             </ListSection>
           )}

@@ -59,7 +59,7 @@ export default function MeScreen(): ReactElement {
             variant="text"
             icon="add"
             label={t('profiles.me.createPost')}
-            onPress={() => router.push('/compose')}
+            onPress={() => router.navigate('/compose')}
           />
         )
       }

@@ -47,12 +47,12 @@ export default function HiddenContentScreen(): ReactElement {
             <ListRow
               icon="document"
               title={t('safety.notices.rules')}
-              onPress={() => router.push('/legal/terms')}
+              onPress={() => router.navigate('/legal/terms')}
             />
             <ListRow
               icon="help"
               title={t('safety.notices.appeal')}
-              onPress={() => router.push('/support')}
+              onPress={() => router.navigate('/support')}
             />
           </ListSection>
         )

@@ -35,7 +35,7 @@ export default function AccountSettingsScreen(): ReactElement {
           <ListRow
             icon="moderation"
             title={t('settings.moderation')}
-            onPress={() => router.push('/moderation')}
+            onPress={() => router.navigate('/moderation')}
           />
         </ListSection>
       )}
@@ -43,12 +43,12 @@ export default function AccountSettingsScreen(): ReactElement {
         <ListRow
           icon="bell"
           title={t('settings.notifications')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
         <ListRow
           icon="block"
           title={t('settings.blockedProfiles')}
-          onPress={() => router.push('/settings/blocked')}
+          onPress={() => router.navigate('/settings/blocked')}
         />
       </ListSection>
       <ListSection title={t('settings.accountSection')}>
@@ -56,14 +56,14 @@ export default function AccountSettingsScreen(): ReactElement {
         <ListRow
           icon="key"
           title={t('settings.password.title')}
-          onPress={() => router.push('/settings/password')}
+          onPress={() => router.navigate('/settings/password')}
         />
       </ListSection>
       <ListSection title={t('settings.aboutSection')}>
         <ListRow
           icon="help"
           title={t('settings.support')}
-          onPress={() => router.push('/support')}
+          onPress={() => router.navigate('/support')}
         />
         <LegalDocumentRow id="terms" />
         <LegalDocumentRow id="privacy" />
@@ -71,7 +71,7 @@ export default function AccountSettingsScreen(): ReactElement {
         <ListRow
           icon="info"
           title={t('settings.credits.title')}
-          onPress={() => router.push('/settings/credits')}
+          onPress={() => router.navigate('/settings/credits')}
         />
       </ListSection>
       <ListSection>
@@ -85,7 +85,7 @@ export default function AccountSettingsScreen(): ReactElement {
           icon="delete"
           title={t('settings.deletion.title')}
           isDestructive
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </ListSection>
       <VerifyEmailBanner />
