@@ -65,12 +65,20 @@ type Props = {
 };
 
 export default function MapTopControls({ search, hasAreaBanner }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.sm;
   const gutter = useScreenGutter();
   const { radiusKm, setRadiusKm } = useSearchArea();
   return (
     <View style={[styles.controls, { top, left: gutter, right: gutter }]}>
+      {/* The map has no visible title, so this heading is for screen readers only. */}
+      <View
+        accessible
+        role="heading"
+        accessibilityLabel={t('shell.tabs.map')}
+        style={styles.heading}
+      />
       <View style={styles.row}>
         <SearchButton search={search} />
         <ProfileFiltersButton />
@@ -89,6 +97,7 @@ export default function MapTopControls({ search, hasAreaBanner }: Props): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   controls: { position: 'absolute', pointerEvents: 'box-none' },
+  heading: { position: 'absolute', top: -spacing.sm, left: 0, right: 0, height: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   capsule: { ...getFloatingStyle(colors), borderRadius: radii.capsule },
   searchButton: {

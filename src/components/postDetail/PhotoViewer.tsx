@@ -62,7 +62,17 @@ export default function PhotoViewer({ photos, initialIndex }: Props): ReactEleme
             isDisabled={currentIndex === 0}
             onPress={() => carouselRef.current?.prev()}
           />
-          <AppText variant="headline" color="onMedia" align="center" style={styles.counter}>
+          <AppText
+            role="heading"
+            accessibilityLabel={t('posts.photo.position', {
+              number: currentIndex + 1,
+              total: photos.length,
+            })}
+            variant="headline"
+            color="onMedia"
+            align="center"
+            style={styles.counter}
+          >
             {`${currentIndex + 1} / ${photos.length}`}
           </AppText>
           <IconButton

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // Wide enough for "100 km", so the track does not resize during a drag.
   value: { minWidth: 48, fontVariant: ['tabular-nums'] },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  slider: { flex: 1, minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });
