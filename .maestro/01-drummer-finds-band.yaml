@@ -14,7 +14,7 @@ name: For me → post → band → video → message
 - runFlow:
     file: subflows/scroll-and-tap.yaml
     env:
-      LABEL: 'Garoa Azul.*, Band .*'
+      LABEL: 'Quarteto Garoa Azul, Band .*'
 - assertVisible: 'Active this .*'
 
 - runFlow:

@@ -40,7 +40,7 @@ name: Discount as the studio → switch → gig as the bar → answer
 - tapOn: 'Back'
 
 - tapOn: 'Chats.*'
-- tapOn: 'Davi .*'
+- tapOn: 'Davi Klein, .*'
 - assertVisible: '.*Chatting as Bar do Beco'
 - runFlow:
     file: subflows/send-message.yaml

@@ -9,7 +9,7 @@ appId: app.earshot.mobile
 - setLocation:
     latitude: -23.5614
     longitude: -46.6559
-- openLink: 'earshot://expo-development-client/?url=${encodeURIComponent(METRO_URL)}&disableOnboarding=1'
+- openLink: 'earshot://expo-development-client/?url=${encodeURIComponent(METRO_URL)}&disableOnboarding=1&disableFab=1&disableAutoLaunch=1'
 # iOS can ask before it opens the link.
 - runFlow:
     when:

@@ -40,6 +40,7 @@ export default function FormTextField<TValues extends FieldValues, TOutput>({
   return (
     <TextField
       ref={ref}
+      testID={`${name}-field`}
       value={value ?? ''}
       onChangeText={changeValue}
       onBlur={onBlur}
