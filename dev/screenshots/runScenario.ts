@@ -9,7 +9,7 @@ const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Fir
 export async function runScenario(
   browser: Browser,
   previewUrl: string,
-  { name, login, language = 'en', run }: Scenario,
+  { name, login, language = 'en', expectedErrorPattern, run }: Scenario,
 ): Promise<void> {
   const page = await browser.newPage({
     viewport: PHONE_VIEWPORT,
@@ -20,7 +20,7 @@ export async function runScenario(
   page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     const isError = message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text());
-    if (isError) pageErrors.push(message.text());
+    if (isError && !expectedErrorPattern?.test(message.text())) pageErrors.push(message.text());
   });
 
   try {

@@ -21,5 +21,7 @@ export type Scenario = {
   name: string;
   login?: TestLoginName;
   language?: Language;
+  /** Console errors that match are caused on purpose, and do not fail the scenario. */
+  expectedErrorPattern?: RegExp;
   run: (context: ScenarioContext) => Promise<void>;
 };

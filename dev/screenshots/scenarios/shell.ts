@@ -1,5 +1,7 @@
 import type { Scenario } from '../scenario';
 
+const QUERY_CACHE_KEY = 'earshot:queryCache';
+
 export default [
   {
     name: 'shell/unknown-link',
@@ -27,6 +29,27 @@ export default [
       await openPath('/');
       await page.getByRole('button', { name: 'Retry' }).waitFor();
       await captureScreen('shell/start-failed');
+    },
+  },
+  {
+    name: 'shell/crash',
+    login: 'nina',
+    expectedErrorPattern: /TypeError: .*split/,
+    async run({ page, openPath, captureScreen }) {
+      await openPath('/me');
+      await page.waitForFunction(
+        (key) => sessionStorage[key]?.includes('"Nina Costa"'),
+        QUERY_CACHE_KEY,
+      );
+      // A cached profile whose name is null makes the next start throw while it renders.
+      await page.addInitScript((key) => {
+        sessionStorage[key] = sessionStorage[key].replaceAll('"Nina Costa"', 'null');
+      }, QUERY_CACHE_KEY);
+      await page.reload();
+      await page.getByText('Something went wrong').waitFor();
+      await captureScreen('shell/crash');
+      await page.getByRole('button', { name: 'Retry' }).click();
+      await page.getByRole('tab', { name: 'Map' }).waitFor();
     },
   },
 ] satisfies Scenario[];
