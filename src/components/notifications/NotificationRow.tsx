@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -22,7 +21,6 @@ import {
   useMarkNotificationRead,
   useNotificationTarget,
 } from '@/hooks/notifications/notificationQueries';
-import { cachePost } from '@/hooks/posts/postQueries';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
@@ -34,7 +32,6 @@ type Props = { notification: AppNotification };
 export default function NotificationRow({ notification }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const queryClient = useQueryClient();
   const { formatRelativeAge } = useFormatters();
   const actor = useChatProfile(notification.actorProfileId);
   const target = useNotificationTarget(notification);
@@ -46,7 +43,6 @@ export default function NotificationRow({ notification }: Props): ReactElement {
 
   function openTarget(): void {
     markNotificationRead(notification);
-    if (target?.post) cachePost(queryClient, target.post);
     if (isGone) showToast(goneMessage);
     else router.navigate(getNotificationPath(notification));
   }

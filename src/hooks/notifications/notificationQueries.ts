@@ -12,6 +12,7 @@ import {
   MAX_UNREAD_NOTIFICATIONS,
 } from '@/database/notifications';
 import { fetchNotificationTarget, type NotificationTarget } from '@/database/notificationTargets';
+import { getPostQueryOptions } from '@/hooks/posts/postQueries';
 import { useLiveHistory } from '@/hooks/queries/useLiveHistory';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 import { useUnreadNotifications } from './useUnreadNotifications';
@@ -47,11 +48,16 @@ export function useNotificationTarget(
   const { targetType, targetId, createdAt } = notification;
   // A conversation keeps one notification, whose time changes with each message.
   const version = targetType === 'conversation' ? createdAt : null;
-  return useQuery({
+  const isPost = targetType === 'post';
+  // The post's own query, so that the row follows an edit or a deletion on another screen.
+  const post = useQuery({ ...getPostQueryOptions(firestore, targetId), enabled: isPost }).data;
+  const otherTarget = useQuery({
     queryKey: ['notificationTarget', targetType, targetId, version],
     queryFn: () => fetchNotificationTarget(firestore, notification),
+    enabled: !isPost,
     staleTime: MINUTE_MS,
   }).data;
+  return isPost ? post && { excerpt: post.title, post } : otherTarget;
 }
 
 export function useMarkNotificationRead(): (notification: AppNotification) => void {

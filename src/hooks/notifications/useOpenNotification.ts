@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import type { AppNotification } from '@domain/notification';
 import { returnToTabs } from '@/components/ui/returnToTabs';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
@@ -11,6 +11,7 @@ export function useOpenNotification(): (notification: AppNotification) => void {
   const { profileIds } = useAccountData().account;
   const activeProfileId = useActiveProfile().id;
   const pathname = usePathname();
+  const isInMainStack = useSegments()[0] === '(main)';
   const switchProfile = useSwitchProfile();
   const markNotificationRead = useMarkNotificationRead();
 
@@ -21,10 +22,9 @@ export function useOpenNotification(): (notification: AppNotification) => void {
     markNotificationRead(notification);
 
     const isForOtherProfile = recipientProfileId !== activeProfileId;
-    if (isForOtherProfile) {
-      returnToTabs();
-      switchProfile(recipientProfileId);
-    }
+    // From a root screen such as /support, navigating would mount a second main stack above it.
+    if (isForOtherProfile || !isInMainStack) returnToTabs();
+    if (isForOtherProfile) switchProfile(recipientProfileId);
     const path = getNotificationPath(notification);
     if (isForOtherProfile || path !== pathname) router.navigate(path);
   };

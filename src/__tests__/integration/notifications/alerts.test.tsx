@@ -240,6 +240,19 @@ describe('with several profiles', () => {
     expect(await screen.findByRole('tab', { name: 'Network', selected: true })).toBeOnTheScreen();
   });
 
+  it('an alert that is pressed on the support screen opens over the existing tabs', async () => {
+    await pressControl('Me', 'tab');
+    await pressControl('Settings');
+    await pressControl('Help and contact');
+    await sendTestMessage(bob, nina);
+    pressLocalAlert(await findLocalAlert({ subtitle: 'For Nina Costa' }));
+    await screen.findByText('Chatting as Nina Costa');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Change password' })).toBeOnTheScreen();
+  });
+
   it('an alert switches profile from a cold start', async () => {
     await sendTestMessage(bob, trio);
     const notification = await findLocalAlert({ subtitle: 'For Trio Lumen' });

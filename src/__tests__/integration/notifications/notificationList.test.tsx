@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredDocument } from '@test/app/adminFirestore';
 import { createChatProfiles } from '@test/app/chat';
 import { device } from '@test/app/device';
-import { pressControl, setAppState } from '@test/app/interactions';
+import { pressAlertButton, pressControl, setAppState } from '@test/app/interactions';
 import { setNetworkConnected } from '@test/app/network';
 import { findBell, storeUnreadNotifications } from '@test/app/notifications';
 import { createTestProfile } from '@test/support/accounts';
@@ -136,6 +136,18 @@ describe('the list', () => {
     await openList();
 
     expect(await findRow(/This comment is no longer available/)).toBeOnTheScreen();
+  });
+
+  it('says that a post is gone after the user has deleted it', async () => {
+    await EVENTS['is interested in your post']();
+    await openList();
+    await pressControl(/is interested in your post/);
+
+    await pressControl('More options');
+    await pressControl('Delete post');
+    await pressAlertButton('Delete');
+
+    expect(await findRow(/This post is no longer available/)).toBeOnTheScreen();
   });
 
   it('adds a notification that arrives while it is open', async () => {
