@@ -34,10 +34,14 @@ function readCachedResult(
   queryClient: QueryClient,
   search: MapSearch,
 ): MapSearchResult<Profile> | undefined {
+  const isOnline = onlineManager.isOnline();
   const cachedResults = queryClient
-    .getQueriesData<MapSearchResult<Profile>>({ queryKey: [QUERY_KEY_PREFIX] })
+    .getQueriesData<MapSearchResult<Profile>>({
+      queryKey: [QUERY_KEY_PREFIX],
+      predicate: ({ state }) => !isOnline || !state.isInvalidated,
+    })
     .flatMap(([, result]) => result ?? []);
-  const maxAgeMs = onlineManager.isOnline() ? MAP_CACHE_MAX_AGE_MS : Infinity;
+  const maxAgeMs = isOnline ? MAP_CACHE_MAX_AGE_MS : Infinity;
   return deriveCachedResult(cachedResults, search, { now: Date.now(), maxAgeMs });
 }
 

@@ -1,7 +1,9 @@
 import { renderApp, restartApp } from '@test/app/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { readStoredDocument, updateStoredDocument } from '@test/app/adminFirestore';
 import { fillField, pressAlertButton, pressControl } from '@test/app/interactions';
+import { findMarker, waitForMarkers } from '@test/app/map';
 import {
   createModeratorProfile,
   decideTestReport,
@@ -11,6 +13,7 @@ import {
 import { createTestProfile } from '@test/support/accounts';
 import { blockTestProfile, publishTestPost, sendTestMessage } from '@test/support/actions';
 import { createTestId } from '@test/support/builders';
+import { moveNorth } from '@test/support/locations';
 
 let moderator, author, reporter, post, report;
 
@@ -120,6 +123,24 @@ describe('the queue', () => {
 });
 
 describe('a report', () => {
+  it("takes a hidden profile off the moderator's map", async () => {
+    const neighbor = await createTestProfile({
+      point: moveNorth(moderator, 8),
+      name: createTestId(),
+    });
+    await enqueueTestReport(reporter, 'profile', neighbor);
+    await openAsModerator('/map');
+    await findMarker(neighbor.name);
+    await pressControl('Me', 'tab');
+    await pressControl(/^Moderation/);
+    await pressControl(RegExp(`^Profile, ${neighbor.name}`));
+
+    await confirmDecision('Hide content');
+
+    act(() => router.dismissTo('/map'));
+    await waitForMarkers([`You, ${moderator.name}`]);
+  });
+
   function openReport() {
     return openAsModerator(`/moderation/${report.id}`);
   }
