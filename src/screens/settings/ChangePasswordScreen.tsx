@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passwordChangeFormSchema } from '@domain/credentialSchemas';
@@ -20,6 +21,7 @@ export default function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { auth } = useServices();
   const { email } = useAccountData().account;
+  const navigation = useNavigation();
   const language = useLanguage();
   const form = useCredentialForm(
     passwordChangeFormSchema,
@@ -28,7 +30,7 @@ export default function ChangePasswordScreen(): ReactElement {
       await auth.confirmPassword(password);
       await auth.changePassword(newPassword);
       showToast(t('settings.password.changed'));
-      navigateBack();
+      if (navigation.isFocused()) navigateBack();
     },
   );
   const passwordReset = useMutation({
