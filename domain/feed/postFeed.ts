@@ -35,12 +35,22 @@ export type PostQuery = {
 };
 
 /** The date of a permanent vacancy is when it starts, so that post outlives its date. */
-export function isEventPast({ eventAt, engagement }: FeedPost, now: EpochMs): boolean {
+function isEventPast({ eventAt, engagement }: FeedPost, now: EpochMs): boolean {
   return eventAt !== null && eventAt <= now && engagement !== 'permanent';
 }
 
 export function isPostCurrent(post: FeedPost, now: EpochMs): boolean {
   return getPostState(post, now) === 'active' && !isEventPast(post, now);
+}
+
+export type InactiveReason = 'hidden' | 'filled' | 'past' | 'expired';
+
+/** Why no feed lists the post. 'past' wins over 'expired', because Renew alone would not list it. */
+export function getInactiveReason(post: FeedPost, now: EpochMs): InactiveReason | null {
+  const state = getPostState(post, now);
+  if (state === 'hidden' || state === 'filled') return state;
+  if (isEventPast(post, now)) return 'past';
+  return state === 'expired' ? state : null;
 }
 
 export function isPostInScope(post: FeedPost, scope: FeedScope): boolean {

@@ -7,6 +7,7 @@ import type { ProfileSummary } from '@domain/profile';
 import LinkedText from '@/components/ui/LinkedText';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
+import { useRefreshPost } from '@/hooks/posts/postQueries';
 import { useProfile } from '@/hooks/profiles/profileQueries';
 import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
 import { useConfirmation } from '@/hooks/useConfirmation';
@@ -27,11 +28,15 @@ export default function CommentRow({ comment, isHighlighted, onReply }: Props): 
   const { formatRelativeAge } = useFormatters();
   const { buildReportAction } = useSafetyActions();
   const confirmAction = useConfirmation();
+  const refreshPost = useRefreshPost();
   const { id: commentId, profileId, mentions, mentionHandles } = comment;
   const author = useProfile(profileId).data;
   const isOwnComment = useAccountData().account.profileIds.includes(profileId);
   // The listener for removed comments then takes the row away.
-  const deletion = useMutation({ mutationFn: () => api.deleteComment({ profileId, commentId }) });
+  const deletion = useMutation({
+    mutationFn: () => api.deleteComment({ profileId, commentId }),
+    onSuccess: () => refreshPost(comment.postId),
+  });
   const isDeleting = deletion.isPending || deletion.isSuccess;
 
   function confirmDeletion(): void {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { removeDuplicates } from '@domain/arrays';
+import { getInactiveReason } from '@domain/feed/postFeed';
 import { getPostState, type Post } from '@domain/post';
 import { DAY_MS } from '@domain/time';
 import { joinDetails } from '@/components/map/describeProfile';
@@ -33,9 +34,10 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
   const isAuthor = useActiveProfile().id === post.profileId;
   const isOwnAccount = useAccountData().account.profileIds.includes(post.profileId);
   const state = getPostState(post, now);
+  const inactiveReason = getInactiveReason(post, now);
   const daysLeft = Math.ceil((post.expiresAt - now) / DAY_MS);
   // Beside an event's date, a reader would take it for a countdown to the event.
-  const hasDaysLeft = state === 'active' && (isOwnAccount || post.eventAt === null);
+  const hasDaysLeft = !inactiveReason && (isOwnAccount || post.eventAt === null);
   // The distance label is the city itself for a post that has only a city.
   const authorDetails = removeDuplicates([
     t(`catalog.profileType.${post.author.type}`),
@@ -45,7 +47,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
 
   return (
     <View style={styles.content}>
-      <PostStateBanner state={state} isOwnAccount={isOwnAccount} />
+      {inactiveReason && <PostStateBanner reason={inactiveReason} isOwnAccount={isOwnAccount} />}
       <View style={styles.heading}>
         <AppText variant="label" color="primary">
           {t(`catalog.postCategory.${post.category}`)}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isEventPast } from '@domain/feed/postFeed';
-import { getPostState, type Post } from '@domain/post';
-import type { EpochMs } from '@domain/time';
+import { getInactiveReason, type InactiveReason } from '@domain/feed/postFeed';
+import type { Post } from '@domain/post';
 import { joinDetails } from '@/components/map/describeProfile';
 import TimelineEntry from '@/components/ui/TimelineEntry';
 import { useOpenPost } from '@/hooks/posts/useOpenPost';
@@ -15,13 +14,7 @@ const INACTIVE_REASON_COLORS = {
   filled: 'success',
   hidden: 'error',
   past: 'onSurfaceVariant',
-} satisfies Record<string, ColorName>;
-
-function getInactiveReason(post: Post, now: EpochMs): keyof typeof INACTIVE_REASON_COLORS | null {
-  const state = getPostState(post, now);
-  if (state === 'expired' || state === 'filled' || state === 'hidden') return state;
-  return isEventPast(post, now) ? 'past' : null;
-}
+} satisfies Record<InactiveReason, ColorName>;
 
 type Props = {
   post: Post;
@@ -36,7 +29,7 @@ export default function PostTimelineEntry({ post, hasAuthor = false }: Props): R
   const labels = usePostLabels(post);
   const inactiveReason = getInactiveReason(post, useCurrentTime());
   const label = inactiveReason
-    ? joinDetails(t(`feed.inactiveReason.${inactiveReason}`), labels.category)
+    ? joinDetails(t(`posts.state.${inactiveReason}`), labels.category)
     : joinDetails(labels.category, labels.eventDay ?? labels.age);
   const subtitle = hasAuthor
     ? joinDetails(post.author.name, labels.price)

@@ -7,6 +7,7 @@ import type { PostComment } from '@domain/comment';
 import { unsentCommentSchema, type UnsentComment } from '@domain/commentRows';
 import { useServices } from '@/contexts/ServicesContext';
 import { useActiveProfile } from '@/contexts/SessionContext';
+import { useRefreshPost } from '@/hooks/posts/postQueries';
 import { useLocalValue } from '@/hooks/storage/useLocalValue';
 import type { LocalEntry, LocalStore } from '@/services/localStore';
 import { cacheSavedComment } from './commentQueries';
@@ -56,6 +57,7 @@ export function useCommentSender(): CommentSender {
   const { t } = useTranslation();
   const { api, localStore } = useServices();
   const queryClient = useQueryClient();
+  const refreshPost = useRefreshPost();
   const profileId = useActiveProfile().id;
   const { mutate } = useMutation({
     mutationKey: ['addComment', profileId],
@@ -72,6 +74,7 @@ export function useCommentSender(): CommentSender {
       }),
     onSuccess(comment) {
       cacheSavedComment(queryClient, comment);
+      refreshPost(comment.postId);
       removeUnsentComment(localStore, profileId, comment.id);
       AccessibilityInfo.announceForAccessibility(t('comments.sent'));
     },

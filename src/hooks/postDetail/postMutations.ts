@@ -5,6 +5,8 @@ import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { cachePost, cachePostRemoval, invalidatePostLists } from '@/hooks/posts/postQueries';
 import { useFormatters } from '@/i18n/useFormatters';
+import { deleteDraft } from '@/services/drafts/draftMedia';
+import { readDrafts } from '@/services/drafts/draftStorage';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 function useApplyPostChange(): (post: Post) => void {
@@ -54,12 +56,14 @@ export function useDeletePost({
   profileId,
 }: Post): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.deletePost({ profileId, postId }),
+    mutationFn: () => services.api.deletePost({ profileId, postId }),
     onSuccess() {
       cachePostRemoval(queryClient, postId);
+      const unsavedEdit = readDrafts(services.localStore).find((draft) => draft.postId === postId);
+      if (unsavedEdit) deleteDraft(services, unsavedEdit.id);
       showToast(t('posts.delete.done'));
     },
   });

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { fetchIsInterested } from '@/database/postInterests';
+import { useRefreshPost } from '@/hooks/posts/postQueries';
 import { invalidateInterestedPosts } from '@/hooks/posts/useInterestedPosts';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -12,6 +13,7 @@ export function useInterestToggle(postId: string): {
 } {
   const { api, firestore } = useServices();
   const queryClient = useQueryClient();
+  const refreshPost = useRefreshPost();
   const profileId = useActiveProfile().id;
   const queryKey = ['isInterested', profileId, postId];
   const { data } = useQuery({
@@ -27,6 +29,7 @@ export function useInterestToggle(postId: string): {
       const hasLaterRequest = queryClient.isMutating({ mutationKey: queryKey }) > 1;
       if (hasLaterRequest) return;
       invalidateInterestedPosts(queryClient);
+      refreshPost(postId);
       if (!error) return;
       queryClient.setQueryData(queryKey, !isInterested);
       // The request may have been saved although its response was lost.

@@ -1,6 +1,8 @@
 import {
   queryOptions,
+  useMutation,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryClient,
   type UseQueryOptions,
@@ -29,22 +31,27 @@ export function getPostQueryOptions(
   });
 }
 
-/** Stores the post, and replaces its copy in each loaded list, without a read. */
-export function cachePost(queryClient: QueryClient, post: Post): void {
-  queryClient.setQueryData(getPostQueryKey(post.id), post);
+/** A null `post` takes the row out. */
+function replaceListedPost(queryClient: QueryClient, postId: string, post: Post | null): void {
   for (const { queryKey, state } of queryClient
     .getQueryCache()
     .findAll({ queryKey: POST_LISTS_KEY })) {
     const list = state.data as InfiniteData<{ items: Post[] }> | undefined;
-    if (!list?.pages.some(({ items }) => items.some(({ id }) => id === post.id))) continue;
+    if (!list?.pages.some(({ items }) => items.some(({ id }) => id === postId))) continue;
     const pages = list.pages.map((page) => ({
       ...page,
-      items: page.items.map((item) => (item.id === post.id ? post : item)),
+      items: page.items.flatMap((item) => (item.id === postId ? (post ?? []) : item)),
     }));
     // The rest of the list is no fresher than before.
     const updatedAt = state.isInvalidated ? 1 : state.dataUpdatedAt;
     queryClient.setQueryData(queryKey, { ...list, pages }, { updatedAt });
   }
+}
+
+/** Stores the post, and replaces its copy in each loaded list, without a read. */
+export function cachePost(queryClient: QueryClient, post: Post): void {
+  queryClient.setQueryData(getPostQueryKey(post.id), post);
+  replaceListedPost(queryClient, post.id, post);
 }
 
 /** For a change that adds a post to lists or takes it out: publish, edit, renew, fill or delete. */
@@ -54,8 +61,28 @@ export function invalidatePostLists(queryClient: QueryClient): void {
 
 /** For a post that is deleted, or hidden from this user. */
 export function cachePostRemoval(queryClient: QueryClient, postId: string): void {
+  // Invalidation alone would leave the row in the saved feed, which has no query to run again.
+  replaceListedPost(queryClient, postId, null);
   if (queryClient.getQueryData(getPostQueryKey(postId))) invalidatePostLists(queryClient);
   queryClient.setQueryData(getPostQueryKey(postId), null);
+}
+
+/**
+ * For a write that changes a post's counters. It can end after the user has left the post's screen,
+ * whose listener would otherwise carry the counters to the lists.
+ */
+export function useRefreshPost(): (postId: string) => void {
+  const { firestore } = useServices();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: (postId: string) => fetchPost(firestore, postId),
+    onSuccess(post) {
+      if (post) cachePost(queryClient, post);
+    },
+    // No toast: the write itself has succeeded.
+    meta: { isErrorShownInline: true },
+  });
+  return mutate;
 }
 
 /** `data` is null for a post that is deleted, hidden from this user, or by a blocked profile. */

@@ -6,8 +6,10 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { Post } from '@domain/post';
+import { summarizeProfile, type Profile } from '@domain/profile';
 import { MINUTE_MS, type EpochMs } from '@domain/time';
 import type { ListState } from '@/components/ui/listState';
+import { useAccountData } from '@/contexts/SessionContext';
 import { useInfiniteListState } from '@/hooks/queries/useInfiniteListState';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -38,6 +40,12 @@ export type PostListState = ListState<Post> & {
   hasReloadFailed: boolean;
 };
 
+/** A job copies an edited profile into its posts, and a list can be read before the job has run. */
+function applyOwnAuthor(post: Post, ownProfiles: Profile[]): Post {
+  const author = ownProfiles.find(({ id }) => id === post.profileId);
+  return author ? { ...post, author: summarizeProfile(author) } : post;
+}
+
 /** A paged list of posts without those of blocked profiles. It reads only on a focused screen. */
 export function usePostList<Cursor>({
   listKey,
@@ -49,6 +57,7 @@ export function usePostList<Cursor>({
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isProfileVisible = useIsProfileVisible();
+  const ownProfiles = useAccountData().profiles;
   const now = useCurrentTime();
 
   const options = infiniteQueryOptions({
@@ -71,9 +80,12 @@ export function usePostList<Cursor>({
 
   const pages = query.data?.pages;
   const posts = pages?.flatMap((page) => page.items) ?? fallbackPosts;
-  const listedPosts = posts.filter(
-    (post) => post.status !== 'deleted' && isProfileVisible(post.profileId) && isListed(post, now),
-  );
+  const listedPosts = posts
+    .filter(
+      (post) =>
+        post.status !== 'deleted' && isProfileVisible(post.profileId) && isListed(post, now),
+    )
+    .map((post) => applyOwnAuthor(post, ownProfiles));
   const list = useInfiniteListState(query, listedPosts, reloadFirstPage);
   return {
     ...list,

@@ -17,7 +17,6 @@ export const enFeed = {
   interestCount_other: '{{count}} interested',
   commentCount_one: '{{count}} comment',
   commentCount_other: '{{count}} comments',
-  inactiveReason: { expired: 'Expired', filled: 'Filled', hidden: 'Hidden', past: 'Ended' },
   loadOlderPosts: 'Load older posts',
   loadLaterGigs: 'Load later gigs',
   nothingFoundYet: 'Nothing found so far, but there is more to look through.',

@@ -19,12 +19,6 @@ export const ptBrFeed: typeof enFeed = {
   interestCount_other: '{{count}} interessados',
   commentCount_one: '{{count}} comentário',
   commentCount_other: '{{count}} comentários',
-  inactiveReason: {
-    expired: 'Expirado',
-    filled: 'Vaga preenchida',
-    hidden: 'Oculto',
-    past: 'Encerrado',
-  },
   loadOlderPosts: 'Carregar anúncios mais antigos',
   loadLaterGigs: 'Carregar os próximos shows',
   nothingFoundYet: 'Nada encontrado até aqui, mas ainda há mais para ver.',

@@ -1,6 +1,7 @@
 import { closeApp, renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@domain/time';
+import { updateStoredDocument } from '@test/app/adminFirestore';
 import { device } from '@test/app/device';
 import {
   buildPostTitles,
@@ -10,7 +11,7 @@ import {
   scrollToListEnd,
   storeOlderPosts,
 } from '@test/app/feed';
-import { pressControl } from '@test/app/interactions';
+import { fillField, pressControl } from '@test/app/interactions';
 import { setNetworkConnected } from '@test/app/network';
 import { NodeXMLHttpRequest } from '@test/app/NodeXMLHttpRequest';
 import { connectTestProfiles, publishTestPost } from '@test/support/actions';
@@ -29,8 +30,9 @@ beforeEach(async () => {
 afterEach(() => spy?.mockRestore());
 
 async function loadFeed(titles = ['Post 0']) {
-  await renderApp({ account: viewer.account, url: '/feed' });
+  const services = await renderApp({ account: viewer.account, url: '/feed' });
   await expectRowTitles(titles);
+  return services;
 }
 
 async function restartOffline() {
@@ -82,6 +84,67 @@ it('leaves out a cached post that has expired since', async () => {
   await restartOffline();
 
   await expectRowTitles(['Post for 30 days']);
+});
+
+it('leaves out a cached post that its screen has found deleted', async () => {
+  await loadFeed();
+  await pressControl(/^Post 0/);
+  await author.api.deletePost({ profileId: author.id, postId: post.id });
+  await screen.findByText('Post not found');
+
+  await restartOffline();
+
+  await expectRowTitles([]);
+});
+
+it("shows an own profile's new name before its posts have it", async () => {
+  await publishTestPost(viewer, { title: 'Post own' });
+  await loadFeed(['Post own', 'Post 0']);
+
+  await updateStoredDocument(`profiles/${viewer.id}`, { name: 'Ana Nova' });
+
+  expect(await screen.findByRole('button', { name: /^Post own.*Ana Nova/ })).toBeOnTheScreen();
+});
+
+describe('a request that ends after the user has returned from the post', () => {
+  /** Returns a function that sends the deferred request. */
+  function deferRequest(api, callableName) {
+    const sendRequest = api[callableName];
+    let resolveDelay;
+    const delay = new Promise((resolve) => (resolveDelay = resolve));
+    spy = jest
+      .spyOn(api, callableName)
+      .mockImplementation((input) => delay.then(() => sendRequest(input)));
+    return resolveDelay;
+  }
+
+  async function returnToFeed() {
+    await pressControl('Back');
+    await screen.findByRole('tab', { name: 'Nearby' });
+  }
+
+  it("updates the card's interest count", async () => {
+    const sendDeferredRequest = deferRequest((await loadFeed()).api, 'setInterest');
+    await pressControl(/^Post 0/);
+    await pressControl('Interested');
+    await returnToFeed();
+
+    sendDeferredRequest();
+
+    expect(await screen.findByRole('button', { name: /^Post 0.*1 interested/ })).toBeOnTheScreen();
+  });
+
+  it("updates the card's comment count", async () => {
+    const sendDeferredRequest = deferRequest((await loadFeed()).api, 'addComment');
+    await pressControl(/^Post 0/);
+    await fillField(/^Comment as/, 'Count me in');
+    await pressControl('Send');
+    await returnToFeed();
+
+    sendDeferredRequest();
+
+    expect(await screen.findByRole('button', { name: /^Post 0.*1 comment/ })).toBeOnTheScreen();
+  });
 });
 
 it('opens a cached post offline', async () => {

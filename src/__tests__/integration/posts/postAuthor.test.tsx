@@ -1,7 +1,7 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
 import { readStoredDocument, updateStoredDocument } from '@test/app/adminFirestore';
-import { pressAlertButton, pressControl } from '@test/app/interactions';
+import { fillField, pressAlertButton, pressControl } from '@test/app/interactions';
 import { createPostFixture, renderPost } from '@test/app/postDetail';
 import { createTestProfile } from '@test/support/accounts';
 import { blockTestProfile } from '@test/support/actions';
@@ -64,6 +64,32 @@ describe('managing a post', () => {
 
     await screen.findByText('Post deleted');
     expect(await readStoredDocument(`posts/${post.id}`)).toMatchObject({ status: 'deleted' });
+  });
+
+  it('discards the unsaved edit of a deleted post', async () => {
+    const { author, post } = await createPostFixture();
+    await renderPost(author, post);
+    await pressControl('Edit');
+    await fillField('Title', 'Unsaved title');
+    await pressControl('Close');
+
+    await pressControl('More options');
+    await pressControl('Delete post');
+    await pressAlertButton('Delete');
+
+    await pressControl('Me', 'tab');
+    await pressControl('Drafts', 'tab');
+    expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+  });
+
+  it.each(['active', 'expired'])('asks for a new date when an %s gig is past', async (status) => {
+    const { author, post } = await createPostFixture();
+    const pastGig = { status, category: 'gig_event', eventAt: new Date(0) };
+    await updateStoredDocument(`posts/${post.id}`, pastGig);
+
+    await renderPost(author, post);
+
+    expect(screen.getByText(/Its date has passed. Edit the date/)).toBeOnTheScreen();
   });
 
   it('offers no Renew for a hidden post', async () => {
