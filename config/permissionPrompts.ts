@@ -8,7 +8,7 @@ export const enPermissionPrompts = {
 
 export const ptBrPermissionPrompts: typeof enPermissionPrompts = {
   NSLocationWhenInUseUsageDescription:
-    'O Earshot usa sua localização para mostrar músicos, bandas e casas de show perto de você. As outras pessoas veem apenas uma área aproximada.',
+    'O Earshot usa sua localização para mostrar músicos, bandas e casas de shows perto de você. As outras pessoas veem apenas uma área aproximada.',
   NSPhotoLibraryUsageDescription:
     'O Earshot usa as fotos que você escolher no seu perfil e nos seus anúncios.',
   NSMotionUsageDescription:

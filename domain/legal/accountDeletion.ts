@@ -49,7 +49,7 @@ export const accountDeletion: LegalTranslations = {
       {
         heading: 'O que é apagado',
         paragraphs: [
-          'Seu e-mail, sua senha e todos os perfis, com localização, número de WhatsApp, publicações, fotos, comentários, interesses, conexões e notificações.',
+          'Seu e-mail, sua senha e todos os perfis, com localização, número de WhatsApp, anúncios, fotos, comentários, interesses, conexões e notificações.',
         ],
       },
       {

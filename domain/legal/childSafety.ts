@@ -44,7 +44,7 @@ export const childSafety: LegalTranslations = {
       {
         heading: 'Como denunciar',
         paragraphs: [
-          `Toque em Denunciar na publicação, no comentário, no perfil ou na mensagem. Você também pode escrever para ${supportEmail}, mesmo sem ter conta. Diga onde está o conteúdo e não envie cópias dele.`,
+          `Toque em Denunciar no anúncio, no comentário, no perfil ou na mensagem. Você também pode escrever para ${supportEmail}, mesmo sem ter conta. Diga onde está o conteúdo e não envie cópias dele.`,
           'Se uma criança estiver em perigo agora, chame a polícia primeiro. No Brasil, ligue 190 ou denuncie pelo Disque 100.',
         ],
       },

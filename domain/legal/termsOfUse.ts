@@ -79,7 +79,7 @@ export const termsOfUse: LegalTranslations = {
       {
         heading: 'Regras da comunidade',
         paragraphs: [
-          'Temos tolerância zero com conteúdo ofensivo e com usuários abusivos. Estas regras valem para perfis, publicações, fotos, comentários e mensagens.',
+          'Temos tolerância zero com conteúdo ofensivo e com usuários abusivos. Estas regras valem para perfis, anúncios, fotos, comentários e mensagens.',
           'Respeite as pessoas. Nada de assédio, ameaças, discurso de ódio ou discriminação, nem de divulgar endereço, telefone ou imagens de alguém sem consentimento.',
           'Cuide da segurança de todos. Nada de conteúdo sexual, de violência explícita, ilegal ou que explore ou coloque em risco crianças e adolescentes.',
           'Jogue limpo. Nada de se passar por outra pessoa, aplicar golpes ou anunciar shows falsos, equipamento roubado ou preços enganosos.',
@@ -89,7 +89,7 @@ export const termsOfUse: LegalTranslations = {
       {
         heading: 'Denúncias e moderação',
         paragraphs: [
-          'Você pode denunciar qualquer publicação, comentário, perfil ou mensagem e bloquear qualquer perfil. A outra pessoa não fica sabendo quem denunciou.',
+          'Você pode denunciar qualquer anúncio, comentário, perfil ou mensagem e bloquear qualquer perfil. A outra pessoa não fica sabendo quem denunciou.',
           `Analisamos as denúncias em até 24 horas. Ocultamos o conteúdo que viola as regras e podemos suspender a conta responsável, sem aviso prévio. Se achar que erramos, escreva para ${supportEmail}.`,
         ],
       },

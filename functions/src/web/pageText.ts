@@ -35,12 +35,12 @@ const en = {
 
 const ptBR: typeof en = {
   languageName: 'Português',
-  tagline: 'O Earshot é o mapa gratuito de músicos, bandas e casas de show perto de você.',
+  tagline: 'O Earshot é o mapa gratuito de músicos, bandas e casas de shows perto de você.',
   openApp: 'Abrir o Earshot',
   installHint:
     'Não abriu? Instale o Earshot pela loja de apps do seu celular e abra este link de novo.',
   post: {
-    title: 'Veja esta publicação no Earshot',
+    title: 'Veja este anúncio no Earshot',
     message: 'Abra o app para ler, comentar e falar com quem publicou.',
   },
   profile: {

@@ -16,8 +16,8 @@ export default function SentRequestRow({ id, profile }: NetworkMember): ReactEle
       <Button
         isCompact
         variant="secondary"
-        label={t('common.cancel')}
-        accessibilityLabel={t('network.cancelLabel', { name })}
+        label={t('network.withdrawal.action')}
+        accessibilityLabel={t('network.withdrawLabel', { name })}
         isDisabled={!isOnline}
         onPress={() => changeConnection('removeConnection')}
       />

@@ -24,6 +24,6 @@ export const enComments = {
   interrupted: "This comment didn't go through.",
   discardTitle: 'Discard this comment?',
   deleted: 'Comment deleted',
-  hidden: 'Comment removed by a moderator',
+  hidden: 'Comment hidden by a moderator',
   unavailable: 'Comment unavailable',
 };

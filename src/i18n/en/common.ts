@@ -1,7 +1,6 @@
 export const enCommon = {
   appName: 'Earshot',
   add: 'Add',
-  all: 'All',
   apply: 'Apply',
   back: 'Back',
   cancel: 'Cancel',

@@ -38,7 +38,7 @@ export const enComposer = {
   title: 'Title',
   titlePlaceholder: {
     seeking_band: 'e.g. Drummer looking for a band',
-    seeking_musician: "e.g. Bassist for Friday's show",
+    seeking_musician: "e.g. Bassist for Friday's gig",
     service_offer: 'e.g. Piano lessons for beginners',
     gig_event: 'e.g. Open jazz jam',
     promotion: 'e.g. Weekday rehearsal deal',

@@ -33,6 +33,6 @@ export const enFeed = {
     matchesTitle: 'No posts match you yet',
     matchesMessage: 'Posts that ask for your instruments and genres show up here.',
     editProfile: 'Edit profile',
-    widenRadius: 'Look within {{radiusKm}} km',
+    widenRadius: 'Search within {{radiusKm}} km',
   },
 };

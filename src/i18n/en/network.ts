@@ -13,7 +13,7 @@ export const enNetwork = {
   decline: 'Decline',
   acceptLabel: 'Accept request from {{name}}',
   declineLabel: 'Decline request from {{name}}',
-  cancelLabel: 'Cancel request to {{name}}',
+  withdrawLabel: 'Withdraw request to {{name}}',
   messageLabel: 'Message {{name}}',
   removeLabel: 'Remove {{name}}',
   removal: {

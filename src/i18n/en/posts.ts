@@ -38,7 +38,7 @@ export const enPosts = {
   fill: {
     action: 'Mark as filled',
     reopen: 'Reopen',
-    done: "Marked as filled. It's out of the feeds.",
+    done: "Marked as filled. It's out of the feed.",
     reopened: 'Post reopened',
   },
   delete: {

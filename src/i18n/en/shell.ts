@@ -20,7 +20,7 @@ export const enShell = {
   goHome: 'Go to Earshot',
   location: {
     blockedTitle: 'Location is off for Earshot',
-    blockedMessage: 'Allow it in Settings to see who is around you.',
+    blockedMessage: "Allow it in your phone's settings to see who is around you.",
     unavailable: "Couldn't find your location. Check that it's turned on.",
   },
 };

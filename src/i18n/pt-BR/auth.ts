@@ -4,7 +4,7 @@ export const ptBrAuth: typeof enAuth = {
   welcome: {
     title: 'Sua cena musical em um só mapa',
     message:
-      'Encontre músicos, bandas, estúdios e casas de show perto de você. Anuncie e converse de graça.',
+      'Encontre músicos, bandas, estúdios e casas de shows perto de você. Anuncie e converse de graça.',
   },
   email: 'E-mail',
   password: 'Senha',
@@ -24,7 +24,7 @@ export const ptBrAuth: typeof enAuth = {
     title: 'Redefinir senha',
     subtitle: 'Vamos enviar um link para você escolher uma nova.',
     sent: 'Se {{email}} tiver uma conta, o link para escolher uma nova senha já está a caminho.',
-    backToSignIn: 'Voltar para entrar',
+    backToSignIn: 'Voltar para o login',
   },
   link: {
     title: 'Entrar com link',

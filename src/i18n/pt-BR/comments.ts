@@ -4,7 +4,7 @@ export const ptBrComments: typeof enComments = {
   title: 'Comentários',
   count_one: '{{count}} comentário',
   count_other: '{{count}} comentários',
-  empty: 'Nenhum comentário ainda. Faça uma pergunta ou marque com @ quem precisa ver isto.',
+  empty: 'Nenhum comentário ainda. Faça uma pergunta ou mencione com @ quem precisa ver isto.',
   emptyClosed: 'Nenhum comentário.',
   showMore: 'Mostrar mais comentários',
   commentAs: 'Comentar como {{name}}',
@@ -26,6 +26,6 @@ export const ptBrComments: typeof enComments = {
   interrupted: 'Este comentário não chegou a ser publicado.',
   discardTitle: 'Descartar este comentário?',
   deleted: 'Comentário excluído',
-  hidden: 'Comentário removido pela moderação',
+  hidden: 'Comentário ocultado pela moderação',
   unavailable: 'Comentário indisponível',
 };

@@ -2,8 +2,7 @@ import type { enErrors } from '../en/errors';
 
 export const ptBrErrors: typeof enErrors = {
   UNKNOWN: 'Algo deu errado. Tente de novo.',
-  NETWORK_UNAVAILABLE:
-    'Não foi possível conectar ao Earshot. Verifique sua conexão e tente de novo.',
+  NETWORK_UNAVAILABLE: 'Não foi possível acessar o Earshot. Confira sua internet e tente de novo.',
   INVALID_INPUT: 'Alguma informação não é válida. Confira e tente de novo.',
   RATE_LIMITED: 'Você atingiu o limite por enquanto. Tente mais tarde.',
   retryInMinutes_one: 'Você atingiu o limite por enquanto. Tente de novo em {{count}} minuto.',
@@ -33,14 +32,14 @@ export const ptBrErrors: typeof enErrors = {
   POST_NOT_FOUND: 'Este anúncio não está mais disponível.',
   POST_HIDDEN: 'A moderação ocultou este anúncio.',
   POST_NOT_ACTIVE: 'Este anúncio não está mais ativo.',
-  EVENT_DATE_IN_PAST: 'Escolha uma data no futuro',
+  EVENT_DATE_IN_PAST: 'Escolha uma data futura',
   WHATSAPP_NUMBER_REQUIRED: 'Adicione um número de WhatsApp ao seu perfil primeiro.',
   WHATSAPP_NOT_OFFERED: 'Este anúncio não oferece WhatsApp. Envie uma mensagem.',
   CANNOT_SHOW_INTEREST: 'Não é possível demonstrar interesse neste anúncio',
   COMMENT_NOT_FOUND: 'Este comentário não está mais disponível.',
   PHOTO_NOT_FOUND: 'Uma foto precisa ser enviada de novo.',
   PHOTO_TOO_LARGE: 'Essa foto tem mais de 10 MB.',
-  PHOTO_NOT_JPEG: 'Esse arquivo não é uma foto que podemos usar.',
+  PHOTO_NOT_JPEG: 'Não conseguimos usar esse arquivo como foto.',
   CANNOT_CONNECT: 'Não é possível se conectar a este perfil',
   CONNECTION_NOT_FOUND: 'Este convite não está mais disponível.',
   CANNOT_MESSAGE: 'Não é possível enviar mensagem para este perfil',

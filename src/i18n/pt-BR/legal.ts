@@ -14,12 +14,12 @@ export const ptBrLegal: typeof enLegal = {
       text: 'Tolerância zero com assédio, ódio, ameaças ou conteúdo sexual.',
     },
     honesty: {
-      title: 'Seja verdadeiro e fale de música',
+      title: 'Jogue limpo e fale de música',
       text: 'Nada de spam, golpes ou se passar por outra pessoa.',
     },
     safety: {
       title: 'Denuncie e bloqueie',
-      text: 'A moderação remove conteúdos e suspende contas que quebram as regras.',
+      text: 'A moderação remove conteúdos e suspende contas que violam as regras.',
     },
   },
   acceptLabel: 'Tenho 18 anos ou mais e aceito os termos e a política de privacidade',

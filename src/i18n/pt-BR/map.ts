@@ -39,8 +39,8 @@ export const ptBrMap: typeof enMap = {
     title: 'Filtros',
     types: 'Tipo',
     levels: 'Nível',
-    commitments: 'Compromisso',
-    substitute: 'Disponível como substituto',
+    commitments: 'Dedicação',
+    substitute: 'Disponível para substituições',
     recentlyActive: 'Ativo este mês',
   },
   search: {
@@ -52,13 +52,13 @@ export const ptBrMap: typeof enMap = {
     nearestFirst: 'Mais próximos',
     noMatchTitle: 'Nenhum perfil com esse nome',
     noMatchMessage: 'Confira a grafia ou tente pelo @usuário.',
-    searchCities: 'Buscar em cidades',
+    searchCities: 'Buscar uma cidade',
   },
   cities: {
     introTitle: 'De mudança ou em turnê?',
     introMessage:
-      'Digite uma cidade para conhecer seus músicos, bandas e casas de show antes de chegar.',
+      'Digite uma cidade para conhecer seus músicos, bandas e casas de shows antes de chegar.',
     noMatchTitle: 'Nenhuma cidade com esse nome',
-    noMatchMessage: 'Confira a grafia ou tente a cidade maior mais próxima.',
+    noMatchMessage: 'Confira a grafia ou tente uma cidade maior da região.',
   },
 };

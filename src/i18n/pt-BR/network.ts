@@ -20,7 +20,7 @@ export const ptBrNetwork: typeof enNetwork = {
   decline: 'Recusar',
   acceptLabel: 'Aceitar convite de {{name}}',
   declineLabel: 'Recusar convite de {{name}}',
-  cancelLabel: 'Cancelar convite para {{name}}',
+  withdrawLabel: 'Retirar convite para {{name}}',
   messageLabel: 'Enviar mensagem para {{name}}',
   removeLabel: 'Remover {{name}}',
   removal: {
@@ -32,7 +32,7 @@ export const ptBrNetwork: typeof enNetwork = {
   empty: {
     connected: {
       title: 'Nenhuma conexão ainda',
-      message: 'Conecte-se com músicos, bandas e casas de show para acompanhar o que publicam.',
+      message: 'Conecte-se com músicos, bandas e casas de shows para acompanhar o que publicam.',
     },
     received: {
       title: 'Nenhum convite para responder',

@@ -6,7 +6,7 @@ export const ptBrNotifications: typeof enNotifications = {
   unread: 'Não lida',
   unreadHeading: 'Não lidas',
   markAllRead: 'Marcar todas como lidas',
-  openSettings: 'Ajustes de notificações',
+  openSettings: 'Configurações de notificações',
   emptyTitle: 'Nenhuma notificação ainda',
   emptyMessage: 'Comentários, menções, mensagens e novos anúncios perto de você aparecem aqui.',
   emptyAction: 'Ver o feed',
@@ -27,7 +27,7 @@ export const ptBrNotifications: typeof enNotifications = {
     profile: 'Este perfil não está mais disponível.',
   },
   permission: {
-    requestTitle: 'Não perca uma resposta',
+    requestTitle: 'Não perca nenhuma resposta',
     requestMessage: 'Receba um alerta quando alguém escrever para você.',
     requestAction: 'Ativar alertas',
     refusedTitle: 'Os alertas do Earshot estão desativados',
@@ -35,10 +35,11 @@ export const ptBrNotifications: typeof enNotifications = {
   },
   settings: {
     title: 'Notificações',
-    activity: 'Quero saber de',
+    activity: 'Avisar sobre',
     area: 'Na minha região',
     radius: 'Raio dos alertas',
-    areaHint: 'Medido a partir do local deste perfil em {{city}}. No máximo {{limit}} por dia.',
+    areaHint:
+      'Medido a partir da localização deste perfil em {{city}}. No máximo {{limit}} por dia.',
     kind: {
       nearby_post: 'Novos anúncios na minha região',
       interest: 'Interesse nos meus anúncios',

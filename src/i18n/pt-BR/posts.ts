@@ -38,9 +38,9 @@ export const ptBrPosts: typeof enPosts = {
     done: 'Renovado até {{date}}',
   },
   fill: {
-    action: 'Marcar como preenchido',
+    action: 'Marcar vaga como preenchida',
     reopen: 'Reabrir',
-    done: 'Marcado como preenchido. O anúncio saiu do feed.',
+    done: 'Vaga preenchida. O anúncio saiu do feed.',
     reopened: 'Anúncio reaberto',
   },
   delete: {
@@ -58,8 +58,8 @@ export const ptBrPosts: typeof enPosts = {
   matches: {
     title: 'Quem combina',
     hint: 'Perfis por perto que combinam com o anúncio',
-    summary: '{{title}} · em até {{radiusKm}} km',
-    substitute: 'disponível como sub',
+    summary: '{{title}} · até {{radiusKm}} km',
+    substitute: 'disponível para substituições',
     freeOnEventDay: 'livre no dia',
     emptyTitle: 'Ninguém combina ainda',
     emptyMessage: 'Ninguém em até {{radiusKm}} km combina com este anúncio.',

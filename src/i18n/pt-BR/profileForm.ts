@@ -16,7 +16,7 @@ export const ptBrProfileForm: typeof enProfileForm = {
     question: 'Para quem é? Uma conta pode ter até {{maxCount}} perfis.',
     businesses: 'Negócios da música',
     descriptions: {
-      musician: 'Ache uma banda, uma jam ou um show',
+      musician: 'Encontre uma banda, uma jam ou um show',
       band: 'Encontre músicos e divulgue shows',
       studio: 'Salas de ensaio e gravação',
       school: 'Aulas e cursos',
@@ -39,7 +39,7 @@ export const ptBrProfileForm: typeof enProfileForm = {
     locating: 'Localizando…',
     chooseCity: 'Escolher cidade',
     searchCity: 'Buscar cidade',
-    searchTitle: 'Onde você fica?',
+    searchTitle: 'Qual é a sua cidade?',
     searchMessage: 'Digite sua cidade ou a mais próxima.',
     preview: 'Seu marcador, como os outros vão ver',
     privacy: 'Os outros veem só um marcador aproximado, não seu local exato.',
@@ -52,7 +52,7 @@ export const ptBrProfileForm: typeof enProfileForm = {
     offMap: 'Você está fora do mapa. Os outros veem só a sua cidade.',
     failure: {
       denied: 'O Earshot não tem permissão para usar sua localização. Escolha uma cidade.',
-      timedOut: 'Não achamos sua localização. Tente de novo ou escolha uma cidade.',
+      timedOut: 'Não encontramos sua localização. Tente de novo ou escolha uma cidade.',
       noCity: 'Não conhecemos nenhuma cidade perto de você. Escolha a mais próxima.',
     },
     exact: 'Mostrar minha localização exata',
@@ -60,7 +60,8 @@ export const ptBrProfileForm: typeof enProfileForm = {
     address: 'Endereço',
     addressPlaceholder: 'Rua, número e bairro',
     hide: 'Não aparecer no mapa',
-    hideHint: 'Também tira você das sugestões. Seu perfil e seus anúncios ficam só com a cidade.',
+    hideHint:
+      'Você também deixa de aparecer em “Quem combina”. Seu perfil e seus anúncios ficam só com a cidade.',
   },
   catalog: {
     instrument: 'Instrumentos',
@@ -76,14 +77,14 @@ export const ptBrProfileForm: typeof enProfileForm = {
   performerBioPlaceholder: 'O que você toca e o que está procurando?',
   businessBioPlaceholder: 'O que você oferece aos músicos?',
   videos: 'Vídeos',
-  commitment: 'Compromisso',
+  commitment: 'Dedicação',
   substituteHint: 'As pessoas podem chamar você para um único show.',
   openingHoursPlaceholder: 'Seg a sex, 9h às 21h\nSáb, 9h às 14h',
   whatsApp: {
     label: 'Número do WhatsApp',
     placeholder: 'Com DDD',
     privacy: 'Privado. Só é informado nos anúncios em que você ativar “Mostrar WhatsApp”.',
-    readAs: 'Entendido como {{phoneNumber}}',
+    readAs: 'Será salvo como {{phoneNumber}}',
     test: 'Testar este número',
   },
 };

@@ -31,7 +31,7 @@ export const ptBrProfiles: typeof enProfiles = {
     add: 'Adicionar perfil',
     unread_one: '{{count}} mensagem não lida',
     unread_other: '{{count}} mensagens não lidas',
-    switched: 'Agora você está como {{name}}',
+    switched: 'Você trocou para {{name}}',
   },
   deletion: {
     action: 'Excluir perfil',
@@ -60,7 +60,7 @@ export const ptBrProfiles: typeof enProfiles = {
       },
       expired: {
         title: 'Nenhum anúncio expirado',
-        message: 'Quando um anúncio vence, ele fica aqui para você renovar.',
+        message: 'Quando um anúncio expira, ele fica aqui para você renovar.',
       },
       drafts: {
         title: 'Nenhum rascunho',

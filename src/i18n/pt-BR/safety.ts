@@ -5,7 +5,7 @@ export const ptBrSafety: typeof enSafety = {
     action: 'Bloquear',
     confirmTitle: 'Bloquear {{name}}?',
     confirmMessage:
-      'Você deixa de ver esse perfil, e nenhum perfil dessa conta poderá ver nem escrever para {{ownName}}. A conexão entre vocês é desfeita. Não enviamos nenhum aviso.',
+      'Você deixa de ver esse perfil, e nenhum perfil dessa conta poderá ver {{ownName}} nem enviar mensagens. A conexão entre vocês é desfeita. Não enviamos nenhum aviso.',
     forThisProfile: 'Bloquear neste perfil',
     forAllProfiles: 'Bloquear em todos os meus perfis',
     done: 'Você bloqueou {{name}}',
@@ -14,14 +14,14 @@ export const ptBrSafety: typeof enSafety = {
     action: 'Desbloquear',
     label: 'Desbloquear {{name}}',
     confirmTitle: 'Desbloquear {{name}}?',
-    confirmMessage: 'Esse perfil voltará a poder ver e escrever para {{ownName}}.',
+    confirmMessage: 'Esse perfil vai poder ver {{ownName}} e enviar mensagens de novo.',
     done: 'Você desbloqueou {{name}}',
   },
   blocked: {
     title: 'Perfis bloqueados',
     subtitle: 'Bloqueados por {{name}}',
     explanation:
-      'Estes perfis não podem ver nem escrever para {{name}}. Cada perfil seu tem a própria lista.',
+      'Estes perfis não podem ver {{name}} nem enviar mensagens. Cada perfil seu tem a própria lista.',
     emptyTitle: 'Ninguém bloqueado',
     emptyMessage: 'Para bloquear alguém, abra o menu no perfil ou na conversa com a pessoa.',
   },
@@ -74,7 +74,7 @@ export const ptBrSafety: typeof enSafety = {
     restrictedTitle: 'Só para a moderação',
     restrictedMessage: 'Para avisar a moderação sobre algo, escolha Denunciar no menu.',
     segment: { queue: 'Fila', history: 'Histórico', terms: 'Termos' },
-    queueSubtitle: 'Denúncias abertas, da mais antiga',
+    queueSubtitle: 'Denúncias abertas, mais antigas primeiro',
     queueEmptyTitle: 'Nenhuma denúncia aberta',
     queueEmptyMessage: 'Tudo já foi analisado. Novas denúncias aparecem aqui.',
     seeHistory: 'Ver histórico',
@@ -105,7 +105,7 @@ export const ptBrSafety: typeof enSafety = {
       suspend:
         'Isso também oculta o conteúdo. Nenhum perfil da conta poderá anunciar, comentar, enviar mensagens ou se conectar. Dá para desfazer.',
     },
-    historySubtitle: 'Quem decidiu o quê, do mais recente',
+    historySubtitle: 'Decisões tomadas, mais recentes primeiro',
     historyEmptyTitle: 'Nenhuma decisão ainda',
     historyEmptyMessage: 'Cada denúncia resolvida fica registrada aqui e pode ser reaberta.',
     outcome: { dismiss: 'Arquivada', hide: 'Conteúdo ocultado', suspend: 'Conta suspensa' },

@@ -54,7 +54,7 @@ describe('Nearby', () => {
     await publishTestPost(distantAuthor, { title: 'Post at 27 km' });
     await openFeed();
 
-    await pressControl('Look within 50 km');
+    await pressControl('Search within 50 km');
 
     await expectRowTitles(['Post at 27 km']);
   });

@@ -121,7 +121,7 @@ it('withdraws a sent request on Cancel', async () => {
   await sendRequest(viewer, band);
   await openNetwork('Sent');
 
-  await pressControl('Cancel request to Maré Alta');
+  await pressControl('Withdraw request to Maré Alta');
 
   await expectStoredNetwork({});
 });
