@@ -28,6 +28,22 @@ export default function AuthorActions({ post, state }: Props): ReactElement {
 
   return (
     <>
+      <ListSection>
+        {isSeeking && state === 'active' && (
+          <ListRow
+            icon="radius"
+            title={t('posts.matches.title')}
+            subtitle={t('posts.matches.hint')}
+            onPress={() => router.navigate(`/post/${post.id}/matches`)}
+          />
+        )}
+        <ListRow
+          icon="star"
+          title={t('posts.interest.title')}
+          value={String(interestCount)}
+          onPress={() => router.navigate(`/post/${post.id}/interested`)}
+        />
+      </ListSection>
       <ButtonRow>
         <Button
           {...buttonProps}
@@ -53,22 +69,6 @@ export default function AuthorActions({ post, state }: Props): ReactElement {
           />
         )}
       </ButtonRow>
-      <ListSection>
-        <ListRow
-          icon="star"
-          title={t('posts.interest.title')}
-          value={String(interestCount)}
-          onPress={() => router.navigate(`/post/${post.id}/interested`)}
-        />
-        {isSeeking && state === 'active' && (
-          <ListRow
-            icon="radius"
-            title={t('posts.matches.title')}
-            subtitle={t('posts.matches.hint')}
-            onPress={() => router.navigate(`/post/${post.id}/matches`)}
-          />
-        )}
-      </ListSection>
       <ActionMenuSheet
         title={t('posts.renew.title')}
         isVisible={isDurationMenuVisible}

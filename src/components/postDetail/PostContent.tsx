@@ -59,14 +59,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
         <PostPrice post={post} isLarge />
       </View>
       <PostEventDate post={post} />
-      {post.body !== '' && <LinkedText selectable text={post.body} />}
-      <SeekingTags post={post} />
-      {post.youtubeIds.length > 0 && (
-        <View style={styles.videos}>
-          <SectionLabel label={t('posts.video.listen')} />
-          <VideoThumbnails youtubeIds={post.youtubeIds} />
-        </View>
-      )}
+      {/* Above the body, which can push them off the screen and leave only the public comment field. */}
       <View style={styles.author}>
         <AvatarRow
           profile={post.author}
@@ -75,6 +68,15 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
           onPress={() => router.navigate(`/profile/${post.profileId}`)}
         />
       </View>
+      {!isOwnAccount && <VisitorActions post={post} isActive={state === 'active'} />}
+      {post.body !== '' && <LinkedText selectable text={post.body} />}
+      <SeekingTags post={post} />
+      {post.youtubeIds.length > 0 && (
+        <View style={styles.videos}>
+          <SectionLabel label={t('posts.video.listen')} />
+          <VideoThumbnails youtubeIds={post.youtubeIds} />
+        </View>
+      )}
       {isAuthor && state !== 'hidden' && <AuthorActions post={post} state={state} />}
       {isOwnAccount && !isAuthor && (
         <Banner
@@ -83,7 +85,6 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
           action={{ label: t('posts.switchProfile'), onPress: () => switchProfile(post.profileId) }}
         />
       )}
-      {!isOwnAccount && <VisitorActions post={post} isActive={state === 'active'} />}
     </View>
   );
 }
