@@ -5,6 +5,7 @@ import { COMMITMENTS, PROFILE_TYPES, SKILL_LEVELS } from '@domain/catalog';
 import type { ProfileFilters } from '@domain/geo/profileFilters';
 import CatalogSelectField from '@/components/profiles/CatalogSelectField';
 import ChipGroup from '@/components/ui/ChipGroup';
+import FieldMessage from '@/components/ui/FieldMessage';
 import SectionLabel from '@/components/ui/SectionLabel';
 import SwitchRow from '@/components/ui/SwitchRow';
 import { spacing } from '@/theme/spacing';
@@ -46,11 +47,16 @@ export default function ProfileFilterFields({ filters, onChange }: Props): React
         values={filters.types}
         onChange={(types) => onChange({ ...filters, types })}
       />
-      <CatalogSelectField
-        catalog="instrument"
-        values={filters.instruments}
-        onChange={(instruments) => onChange({ ...filters, instruments })}
-      />
+      <View style={styles.field}>
+        <CatalogSelectField
+          catalog="instrument"
+          values={filters.instruments}
+          onChange={(instruments) => onChange({ ...filters, instruments })}
+        />
+        {filters.types.includes('band') && filters.instruments.length > 0 && (
+          <FieldMessage hint={t('map.filters.bandInstrumentsHint')} />
+        )}
+      </View>
       <CatalogSelectField
         catalog="genre"
         values={filters.genres}

@@ -36,6 +36,8 @@ export const enMap = {
   filters: {
     title: 'Filters',
     types: 'Type',
+    bandInstrumentsHint:
+      'Finds bands that already have these instruments. For bands that need a player, see “Musician wanted” in the Feed.',
     levels: 'Level',
     commitments: 'Commitment',
     substitute: 'Available as a substitute',

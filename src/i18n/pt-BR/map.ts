@@ -38,6 +38,8 @@ export const ptBrMap: typeof enMap = {
   filters: {
     title: 'Filtros',
     types: 'Tipo',
+    bandInstrumentsHint:
+      'Mostra bandas que já têm esses instrumentos. Para bandas com vaga, veja “Procuro músico” no Feed.',
     levels: 'Nível',
     commitments: 'Dedicação',
     substitute: 'Disponível para substituições',
