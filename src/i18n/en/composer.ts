@@ -81,8 +81,8 @@ export const enComposer = {
     optionalLabel: 'Date (optional)',
     choose: 'Choose a date',
     remove: 'Remove the date',
-    expiresEarlier: 'The post expires on {{date}}, before this date.',
-    needsRenewal: 'The post expires on {{date}}, before this date. Renew it to keep it up.',
+    expiresEarlier: 'The post expires on {{date}}, before the event starts.',
+    needsRenewal: 'The post expires on {{date}}, before the event starts. Renew it to keep it up.',
     extend: 'Show for {{days}} days',
   },
   price: {

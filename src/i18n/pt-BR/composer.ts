@@ -84,8 +84,9 @@ export const ptBrComposer: typeof enComposer = {
     optionalLabel: 'Data (opcional)',
     choose: 'Escolher data',
     remove: 'Remover a data',
-    expiresEarlier: 'O anúncio expira em {{date}}, antes dessa data.',
-    needsRenewal: 'O anúncio expira em {{date}}, antes dessa data. Renove para mantê-lo no ar.',
+    expiresEarlier: 'O anúncio expira em {{date}}, antes de o evento começar.',
+    needsRenewal:
+      'O anúncio expira em {{date}}, antes de o evento começar. Renove para mantê-lo no ar.',
     extend: 'Exibir por {{days}} dias',
   },
   price: {

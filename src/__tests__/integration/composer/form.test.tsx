@@ -157,7 +157,7 @@ describe('event date', () => {
 
     await chooseEventDate(Date.now() + 40 * DAY_MS);
 
-    expect(screen.getByText(/before this date. Renew it/)).toBeOnTheScreen();
+    expect(screen.getByText(/before the event starts. Renew it/)).toBeOnTheScreen();
   });
 });
 
