@@ -1,32 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Profile } from '@domain/profile';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppText from '@/components/ui/AppText';
 import AvatarRow from '@/components/ui/AvatarRow';
 import Card from '@/components/ui/Card';
 import SectionLabel from '@/components/ui/SectionLabel';
-import { showToast } from '@/components/ui/toast';
-import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
-import { useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
+import { useOtherProfilesWithUnread, useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
 import { spacing } from '@/theme/spacing';
 
 /** The account's other profiles that have unread messages, which the list and its badge omit. */
 export default function OtherProfilesUnread(): ReactElement | null {
   const { t } = useTranslation();
-  const activeProfileId = useActiveProfile().id;
   const unreadCounts = useUnreadCounts();
   const switchProfile = useSwitchProfile();
-  const profiles = useAccountData().profiles.filter(
-    ({ id }) => id !== activeProfileId && !!unreadCounts[id],
-  );
+  const profiles = useOtherProfilesWithUnread();
   if (profiles.length === 0) return null;
 
   function activateProfile({ id, name }: Profile): void {
     switchProfile(id);
-    showToast(t('profiles.switcher.switched', { name }));
+    // A toast would cover the newest message of the chat that is opened next.
+    AccessibilityInfo.announceForAccessibility(t('profiles.switcher.switched', { name }));
   }
 
   function renderRow(profile: Profile): ReactElement {

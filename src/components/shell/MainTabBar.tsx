@@ -5,7 +5,7 @@ import ProfileSwitcherSheet from '@/components/profiles/ProfileSwitcherSheet';
 import TabCapsule from '@/components/ui/TabCapsule';
 import type { TabItem } from '@/components/ui/TabCapsuleItem';
 import { useActiveProfile } from '@/contexts/SessionContext';
-import { useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
+import { useOtherProfilesWithUnread, useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
 import { useNetwork } from '@/hooks/network/networkQueries';
 
 type TabName = 'map' | 'feed' | 'network' | 'chats' | 'me';
@@ -14,6 +14,7 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
   const { t } = useTranslation();
   const activeProfile = useActiveProfile();
   const unreadCount = useUnreadCounts()[activeProfile.id];
+  const hasOtherUnread = useOtherProfilesWithUnread().length > 0;
   const requestCount = useNetwork().data?.receivedRequestIds.length;
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
   const switchAction = {
@@ -44,7 +45,13 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
       selectedIcon: 'networkFilled',
       badgeCount: requestCount,
     },
-    { ...describeTab('chats'), icon: 'chat', selectedIcon: 'chatFilled', badgeCount: unreadCount },
+    {
+      ...describeTab('chats'),
+      icon: 'chat',
+      selectedIcon: 'chatFilled',
+      badgeCount: unreadCount,
+      dotLabel: hasOtherUnread ? t('chat.otherProfiles.unread') : undefined,
+    },
     { ...describeTab('me'), profile: activeProfile, longPressAction: switchAction },
   ];
   return (

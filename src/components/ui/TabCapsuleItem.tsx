@@ -18,6 +18,8 @@ export type TabItem = {
   isSelected: boolean;
   /** A non-zero count is also appended to the accessibility label: "Chats, 3". */
   badgeCount?: number;
+  /** Shows a dot while there is no count. A screen reader speaks this text as the hint. */
+  dotLabel?: string;
   onPress: () => void;
   /** `label` names the action in a screen reader's action menu. */
   longPressAction?: { label: string; onPress: () => void };
@@ -25,7 +27,7 @@ export type TabItem = {
 
 export default function TabCapsuleItem({ item }: { item: TabItem }): ReactElement {
   const styles = useStyles();
-  const { label, isSelected, badgeCount = 0, onPress, longPressAction } = item;
+  const { label, isSelected, badgeCount = 0, dotLabel, onPress, longPressAction } = item;
   const color = isSelected ? 'primary' : 'onSurface';
   const longPressProps = longPressAction && {
     accessibilityActions: [{ name: 'longpress', label: longPressAction.label }],
@@ -40,6 +42,7 @@ export default function TabCapsuleItem({ item }: { item: TabItem }): ReactElemen
     <AppPressable
       role="tab"
       accessibilityLabel={joinAccessibilityLabel(label, badgeCount)}
+      accessibilityHint={dotLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={[styles.tab, isSelected && styles.selectedTab]}
@@ -52,6 +55,7 @@ export default function TabCapsuleItem({ item }: { item: TabItem }): ReactElemen
           <AppIcon name={isSelected ? item.selectedIcon : item.icon} size={26} color={color} />
         )}
         <CountBadge count={badgeCount} style={styles.badge} />
+        {!!dotLabel && badgeCount === 0 && <View style={styles.dot} />}
       </View>
       <AppText
         variant="badge"
@@ -78,5 +82,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedTab: { backgroundColor: colors.primaryContainer },
   iconSlot: { width: 48, height: 26, alignItems: 'center', justifyContent: 'center' },
+  dot: {
+    position: 'absolute',
+    top: -2,
+    right: 3,
+    width: 10,
+    height: 10,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primary,
+  },
   badge: { position: 'absolute', top: -5, right: -2 },
 }));

@@ -1,6 +1,7 @@
 import { countUnreadMessages, type Conversation } from '@domain/chat';
+import type { Profile } from '@domain/profile';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAccountData } from '@/contexts/SessionContext';
+import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { subscribeToUnreadConversations } from '@/database/conversations';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 
@@ -23,4 +24,11 @@ export function useUnreadCounts(): Record<string, number> {
   return Object.fromEntries(
     account.profileIds.map((id) => [id, countUnreadMessages(conversations, id, blockList)]),
   );
+}
+
+/** The account's profiles, except the active one, that have unread messages. */
+export function useOtherProfilesWithUnread(): Profile[] {
+  const activeProfileId = useActiveProfile().id;
+  const unreadCounts = useUnreadCounts();
+  return useAccountData().profiles.filter(({ id }) => id !== activeProfileId && !!unreadCounts[id]);
 }

@@ -5,7 +5,12 @@ export const enChat = {
   emptyTitle: 'No chats yet',
   emptyMessage: 'Tap Message on a profile or a post, and the chat shows up here.',
   findPeople: 'Find people nearby',
-  otherProfiles: { title: 'Your other profiles', switch: 'Switch', switchTo: 'Switch to {{name}}' },
+  otherProfiles: {
+    title: 'Your other profiles',
+    unread: 'Another of your profiles has unread messages',
+    switch: 'Switch',
+    switchTo: 'Switch to {{name}}',
+  },
   ownText: 'You: {{text}}',
   unknownProfile: 'Chat',
   chattingAs: 'Chatting as {{name}}',

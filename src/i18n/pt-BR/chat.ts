@@ -9,6 +9,7 @@ export const ptBrChat: typeof enChat = {
   findPeople: 'Ver quem está por perto',
   otherProfiles: {
     title: 'Seus outros perfis',
+    unread: 'Outro perfil seu tem mensagens não lidas',
     switch: 'Trocar',
     switchTo: 'Trocar para {{name}}',
   },
