@@ -11,6 +11,7 @@ jest.mock('@react-native-community/netinfo', () => require('./mocks/netInfo'));
 jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));
 jest.mock('expo-image-picker', () => require('./mocks/imagePicker'));
 jest.mock('expo-location', () => require('./mocks/location'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/modal'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -4,6 +4,7 @@ import TabCapsule from '@/components/ui/TabCapsule';
 import { showToast } from '@/components/ui/toast';
 import ToastHost from '@/components/ui/ToastHost';
 import '@/i18n';
+import { getPresentedModalCount } from '@test/app/mocks/modal';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -29,6 +30,15 @@ describe('ActionMenuSheet', () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('runs the action only when iOS presents no modal', async () => {
+    const onPress = await selectDeleteAction();
+    onPress.mockImplementation(getPresentedModalCount);
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(onPress).toHaveReturnedWith(0);
   });
 });
 

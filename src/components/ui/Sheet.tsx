@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -39,13 +39,16 @@ export default function Sheet({
   const { width, height } = useWindowDimensions();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const paddingBottom = Math.max(spacing.xl, insets.bottom - spacing.sm);
+  // At onModalHide, iOS still presents the modal, and would present a share sheet on top of it.
+  const hiddenEventProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
       onSwipeComplete={() => onClose()}
-      onModalHide={onHidden}
+      {...hiddenEventProps}
       swipeDirection="down"
       propagateSwipe
       animationIn={isReduceMotionEnabled ? 'fadeIn' : 'slideInUp'}
