@@ -13,7 +13,8 @@ export default function MainStackLayout(): ReactElement {
   useOrphanedDraftCleanup();
   return (
     <SearchAreaContext value={searchArea}>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* On iOS 26, a swipe back from anywhere would take the drags of carousels, sliders and maps. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <AlertController />
     </SearchAreaContext>
   );
