@@ -9,6 +9,7 @@ import { calculateDistanceKm } from './geo/distance';
 import { EMPTY_PROFILE_FILTERS, type ProfileFilters } from './geo/profileFilters';
 import type { Post } from './post';
 import type { Profile } from './profile';
+import { createZonedDateTimeFormat } from './zonedDateTimeFormat';
 
 /** Why a profile fits a seeking post. `instruments` and `genres` are those that both list. */
 export type ProfileMatch = {
@@ -40,10 +41,9 @@ export function getMatchFilters(post: Post): ProfileFilters | null {
 
 function checkFreeOnEventDay({ availableDays }: Profile, post: Post): boolean {
   if (post.eventAt === null || availableDays.length === 0) return false;
-  const weekday = new Intl.DateTimeFormat('en-US', {
-    weekday: 'short',
-    timeZone: post.eventTimeZone ?? undefined,
-  }).format(post.eventAt);
+  const timeZone = post.eventTimeZone ?? undefined;
+  const weekdayFormat = createZonedDateTimeFormat('en-US', { weekday: 'short' }, timeZone);
+  const weekday = weekdayFormat.format(post.eventAt);
   return availableDays.some((day) => day === weekday.toLowerCase());
 }
 

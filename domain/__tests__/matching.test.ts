@@ -92,6 +92,15 @@ describe('matchProfileToPost', () => {
 
     expect(match.isFreeOnEventDay).toBe(expected);
   });
+
+  it("takes the weekday in the device's time zone when it does not know the event's", () => {
+    const eventAt = Date.parse('2027-01-15T22:00');
+    const post = buildPost({ eventAt, eventTimeZone: 'America/Unknown' });
+
+    const match = matchProfileToPost(buildProfile({ availableDays: ['fri'] }), post);
+
+    expect(match.isFreeOnEventDay).toBe(true);
+  });
 });
 
 describe('compareMatches', () => {

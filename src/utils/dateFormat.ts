@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs } from '@domain/time';
+import { createZonedDateTimeFormat } from '@domain/zonedDateTimeFormat';
 
 const DAYS_PER_WEEK = 7;
 const EVENING_START_HOUR = 18;
@@ -48,11 +49,7 @@ function getDateTimeFormat(
   const cacheKey = [language, patternName, timeZone].join(' ');
   let dateTimeFormat = dateTimeFormats.get(cacheKey);
   if (!dateTimeFormat) {
-    const pattern = PATTERNS[patternName];
-    dateTimeFormat = new Intl.DateTimeFormat(
-      language,
-      timeZone ? { ...pattern, timeZone } : pattern,
-    );
+    dateTimeFormat = createZonedDateTimeFormat(language, PATTERNS[patternName], timeZone);
     dateTimeFormats.set(cacheKey, dateTimeFormat);
   }
   return dateTimeFormat;

@@ -57,6 +57,14 @@ describe('formatEventDate', () => {
   ])('uses the day and the time of %s', (timeZone, expected) => {
     expect(createFormatters('pt-BR').formatEventDate(eventAt, timeZone)).toBe(expected);
   });
+
+  it("uses the device's time zone for a name that the device does not know", () => {
+    const localTime = Date.parse('2027-01-15T21:00');
+
+    const text = createFormatters('pt-BR').formatEventDate(localTime, 'America/Unknown');
+
+    expect(text).toBe('sex., 15 de jan. · 21:00');
+  });
 });
 
 describe('formatAgendaDay', () => {
