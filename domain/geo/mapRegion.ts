@@ -4,6 +4,8 @@ import type { Circle } from './distance';
 const KM_PER_LATITUDE_DEGREE = 111.195;
 /** Leaves a margin between a fitted circle and the edges of the map. */
 const CIRCLE_MARGIN_FACTOR = 1.1;
+/** Width over height. The map SDKs do not define the camera for a region without height. */
+const FLAT_REGION_ASPECT_RATIO = 4;
 
 /** The width of the world at zoom 0, in points. Each zoom level doubles it. */
 export const MAP_TILE_SIZE = 256;
@@ -35,7 +37,9 @@ export function getRegionZoom(region: MapRegion, mapWidth: number): number {
   return Math.log2((360 * mapWidth) / (MAP_TILE_SIZE * region.longitudeSpan));
 }
 
-/** The region has no height, so the map's width alone decides the zoom that fits it. */
+/** The region is flatter than any map, so the map's width alone decides the zoom that fits it. */
 export function getRegionAtZoom(center: Coordinates, zoom: number, mapWidth: number): MapRegion {
-  return { center, latitudeSpan: 0, longitudeSpan: (360 * mapWidth) / (MAP_TILE_SIZE * 2 ** zoom) };
+  const longitudeSpan = (360 * mapWidth) / (MAP_TILE_SIZE * 2 ** zoom);
+  const heightKm = (longitudeSpan * getKmPerLongitudeDegree(center)) / FLAT_REGION_ASPECT_RATIO;
+  return { center, latitudeSpan: heightKm / KM_PER_LATITUDE_DEGREE, longitudeSpan };
 }

@@ -11,6 +11,12 @@ import { MIN_TOUCH_SIZE, useScreenGutter } from '@/theme/layout';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
 
+/**
+ * The map draws its provider's logo above its bottom inset, and the provider's terms forbid covering
+ * it. The inset cannot follow a card's height: on Android, changing it cancels a camera animation.
+ */
+const PROVIDER_LOGO_HEIGHT = 32;
+
 type Props = {
   hasZoomHint: boolean;
   onLocate: () => void;
@@ -25,11 +31,14 @@ export default function MapBottomControls({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottom = useTabBarInset();
+  const bottom = useTabBarInset() + PROVIDER_LOGO_HEIGHT;
   const gutter = useScreenGutter();
   const { isLocating } = useSearchArea();
   return (
-    <View style={[styles.controls, { bottom, left: gutter, right: gutter }]}>
+    <View
+      testID="map-bottom-controls"
+      style={[styles.controls, { bottom, left: gutter, right: gutter }]}
+    >
       <View style={styles.row}>
         <View style={styles.hintSlot}>
           {hasZoomHint && (

@@ -1,6 +1,7 @@
 import { renderApp } from '@test/app/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { calculateDestination } from '@domain/geo/distance';
 import * as nearbyProfiles from '@/database/nearbyProfiles';
 import { updateStoredDocument } from '@test/app/adminFirestore';
@@ -36,6 +37,16 @@ async function renderMapWithBand(distanceKm = 8) {
   await screen.findByText(/^\d nearby/);
   return { viewer, band };
 }
+
+it("leaves space for Google's logo between the map's padding and the bottom controls", async () => {
+  const logoHeight = 30;
+  await renderMapWithBand(40);
+
+  const { mapPadding } = screen.getByTestId('map').props;
+  const { bottom } = StyleSheet.flatten(screen.getByTestId('map-bottom-controls').props.style);
+
+  expect(bottom - mapPadding.bottom).toBeGreaterThanOrEqual(logoHeight);
+});
 
 describe('markers', () => {
   it('shows the empty message when only the own marker is in the radius', async () => {
