@@ -33,8 +33,9 @@ function buildPlayerHtml(videoId: string): string {
 
 /** The player's own links, such as its logo, open outside the app and do not replace the player. */
 const routeNavigation: WebViewProps['onShouldStartLoadWithRequest'] = ({ url, isTopFrame }) => {
+  // Android omits isTopFrame.
   const isPlayerContent =
-    !isTopFrame || PLAYER_URL_PREFIXES.some((prefix) => url.startsWith(prefix));
+    isTopFrame === false || PLAYER_URL_PREFIXES.some((prefix) => url.startsWith(prefix));
   if (!isPlayerContent && url.startsWith('https://')) void openURL(url);
   return isPlayerContent;
 };
