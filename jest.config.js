@@ -48,7 +48,10 @@ module.exports = {
       ...createNodeProject('backend', ['<rootDir>/test/{functions,rules}/**/*.test.ts']),
       setupFiles: ['<rootDir>/dev/server/connectAdminToEmulators.ts'],
     },
-    createAppProject('ios', ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}']),
-    createAppProject('android', ['<rootDir>/src/__tests__/integration/acceptance/*.test.tsx']),
+    createAppProject('ios', ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}', '!**/*.android.test.*']),
+    createAppProject('android', [
+      '<rootDir>/src/__tests__/integration/acceptance/*.test.tsx',
+      '<rootDir>/src/__tests__/**/*.android.test.tsx',
+    ]),
   ],
 };
