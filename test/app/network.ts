@@ -9,10 +9,7 @@ async function fetchOverDeviceNetwork(url, options) {
   const fault = `${url} ${options?.body}`.includes(pendingFault?.pattern) ? pendingFault : null;
   if (fault) pendingFault = null;
   if (!device.isConnected || fault?.stage === 'request') throw new TypeError('Request was lost');
-  // postJson shares the socket pool, and would fail on a socket that the emulator has since closed.
-  const headers = new Headers(options?.headers);
-  headers.set('Connection', 'close');
-  const response = await nodeFetch(url, { ...options, headers });
+  const response = await nodeFetch(url, options);
   if (fault?.stage === 'response') throw new TypeError('Response was lost');
   return response;
 }

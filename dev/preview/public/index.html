@@ -31,6 +31,10 @@
       body > div[style*='safe-area-inset-top'] {
         padding: 47px 0 34px !important;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div[style*='background-color: rgb(0, 150, 136)'] {
+        background-color: white !important;
+      }
       /* The browser's image drag would interrupt the carousel's gesture. */
       img {
         -webkit-user-drag: none;

@@ -4,7 +4,11 @@ import type { Profile } from '@domain/profile';
 const MAX_LISTED_VALUES = 2;
 
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  // A no-break space keeps a count or a distance on one line with its unit.
+  return details
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/(\d) (?=\p{L})/gu, '$1\u00A0');
 }
 
 /** A musician's first instruments. For the other types, or without instruments, the first genres. */

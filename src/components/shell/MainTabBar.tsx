@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ProfileSwitcherSheet from '@/components/profiles/ProfileSwitcherSheet';
+import TabBarFade from '@/components/ui/TabBarFade';
 import TabCapsule from '@/components/ui/TabCapsule';
 import type { TabItem } from '@/components/ui/TabCapsuleItem';
 import { useActiveProfile } from '@/contexts/SessionContext';
@@ -56,6 +57,7 @@ export default function MainTabBar({ state, navigation }: BottomTabBarProps): Re
   ];
   return (
     <>
+      {state.routes[state.index]?.name !== 'map' && <TabBarFade />}
       <TabCapsule items={items} />
       <ProfileSwitcherSheet
         isVisible={isSwitcherVisible}

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
 
+// From cyan through violet to red. Yellows and greens clash with the accent colour.
+const MIN_HUE = 180;
+const HUE_RANGE = 180;
 const MIN_BAR_HEIGHT_PCT = 10;
 const BAR_HEIGHT_RANGE_PCT = 37;
 
@@ -11,7 +14,7 @@ const BAR_HEIGHT_RANGE_PCT = 37;
 export default function VideoPoster({ videoId }: { videoId: string }): ReactElement {
   const styles = useStyles();
   const characterCodes = Array.from(videoId, (character) => character.charCodeAt(0));
-  const hue = characterCodes.reduce((hash, code) => (hash * 31 + code) % 360, 0);
+  const hue = MIN_HUE + characterCodes.reduce((hash, code) => (hash * 31 + code) % HUE_RANGE, 0);
   return (
     <LinearGradient
       colors={[`hsl(${hue}, 62%, 48%)`, `hsl(${(hue + 40) % 360}, 66%, 18%)`]}
