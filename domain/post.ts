@@ -74,6 +74,13 @@ export function getInterestId(postId: string, profileId: string): string {
   return `${postId}_${profileId}`;
 }
 
+export function getPostMediaUrls({
+  photos,
+  thumbnailUrl,
+}: Pick<Post, 'photos' | 'thumbnailUrl'>): string[] {
+  return thumbnailUrl === null ? photos : [...photos, thumbnailUrl];
+}
+
 /** A gig requires a date, and a seeking post may have one. */
 export function hasEventDate(category: PostCategory): boolean {
   return category === 'gig_event' || isSeekingCategory(category);

@@ -13,20 +13,12 @@ import { loadReachableRecipient, type Recipient } from '../safety/reachability';
 import { rejectBlockedTerms } from '../safety/textFilter';
 import { adjustCommentCounters } from './commentCounters';
 import { loadMentionedRecipients, notifyCommentRecipients } from './commentRecipients';
+import { loadComment } from './loadComment';
 
 type CommentInput = ParsedInput<'addComment'>;
 
 /** `author` wrote the comment that is answered, and `parent` is the first comment of its thread. */
 type ReplyTarget = { author: Recipient; parent: Stored<PostComment> };
-
-async function loadComment(
-  transaction: Transaction,
-  commentId: string,
-): Promise<Stored<PostComment>> {
-  const comment = await readDocument(transaction, collections.comments.doc(commentId));
-  if (!comment) throw new AppError('COMMENT_NOT_FOUND', `Comment ${commentId} does not exist`);
-  return comment;
-}
 
 async function loadReplyTarget(
   transaction: Transaction,

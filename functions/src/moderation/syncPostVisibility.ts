@@ -1,8 +1,9 @@
-import { FieldPath, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { collections } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { readDocument, readDocuments, runTransaction } from '../core/transaction';
 import type { JobPosition, JobProgress } from '../jobs/jobQueue';
+import { queryProfilePostPage } from '../posts/postPages';
 import { hiddenContents } from './hiddenContents';
 import { prepareContentRestore } from './restoreContent';
 
@@ -27,17 +28,12 @@ export function syncPostVisibility(
   { targetId: profileId, cursor }: JobPosition,
   { now }: ServerContext,
 ): Promise<JobProgress> {
-  const query = collections.posts
-    .where('profileId', '==', profileId)
-    .orderBy(FieldPath.documentId())
-    .limit(PAGE_SIZE);
-
   return runTransaction(async (transaction) => {
     const profile = await readDocument(transaction, collections.profiles.doc(profileId));
     if (!profile) return { isDone: true };
     const page = await readDocuments(
       transaction,
-      cursor === null ? query : query.startAfter(cursor),
+      queryProfilePostPage(profileId, cursor, PAGE_SIZE),
     );
     const postIds = page.filter(({ status }) => status !== 'deleted').map(({ id }) => id);
 

@@ -1,7 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
-import { isEventDateAllowed, type Post } from '@domain/post';
+import { getPostMediaUrls, isEventDateAllowed, type Post } from '@domain/post';
 import type { PostFields, PostMedia } from '@domain/postSchema';
 import type { EpochMs } from '@domain/time';
 import { collections, getPrivateDetailsReference } from '../core/collections';
@@ -51,9 +51,8 @@ export async function preparePostSave(
   context: AccountContext,
 ): Promise<PendingWrite> {
   const reference = collections.posts.doc(post.id);
-  const mediaUrls = post.thumbnailUrl === null ? post.photos : [...post.photos, post.thumbnailUrl];
   const [markMediaUsed] = await Promise.all([
-    prepareMediaUsage(transaction, reference.path, mediaUrls, context),
+    prepareMediaUsage(transaction, reference.path, getPostMediaUrls(post), context),
     rejectBlockedTerms([post.title, post.body]),
     post.showWhatsapp && requireWhatsAppNumber(transaction, post.profileId),
   ]);

@@ -1,22 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { FieldPath } from 'firebase-admin/firestore';
 import { summarizeProfile } from '@domain/profile';
 import { collections } from '../core/collections';
 import { readDocument, runTransaction } from '../core/transaction';
 import type { JobPosition, JobProgress } from '../jobs/jobQueue';
 import { reducePostLocation } from './postLocation';
-import { POST_PAGE_SIZE, reloadPosts } from './postPages';
+import { POST_PAGE_SIZE, queryProfilePostPage, reloadPosts } from './postPages';
 
 /** Applies the profile's current summary and location privacy to one page of its posts. */
 export async function syncProfilePosts({
   targetId: profileId,
   cursor,
 }: JobPosition): Promise<JobProgress> {
-  const query = collections.posts
-    .where('profileId', '==', profileId)
-    .orderBy(FieldPath.documentId())
-    .limit(POST_PAGE_SIZE);
-  const page = await (cursor === null ? query : query.startAfter(cursor)).get();
+  const page = await queryProfilePostPage(profileId, cursor, POST_PAGE_SIZE).get();
 
   return runTransaction(async (transaction) => {
     const [profile, posts] = await Promise.all([

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { createDefaultNotificationPrefs, type NotificationPrefs } from '@domain/notification';
-import { collections, type ProfileAccess } from '../core/collections';
+import { collections } from '../core/collections';
 import { readDocument } from '../core/transaction';
 import { getBlockReference } from './blockStore';
 
@@ -15,14 +15,6 @@ const MUTED_KINDS: NotificationPrefs['kinds'] = {
   message: false,
   connection: false,
 };
-
-/** A block names an account, so a second profile of that account does not evade it. */
-export function isBlockedPair(first: ProfileAccess, second: ProfileAccess): boolean {
-  return (
-    first.blockedAccountIds.includes(second.accountId) ||
-    second.blockedAccountIds.includes(first.accountId)
-  );
-}
 
 /**
  * Null when the profile is deleted or hidden, when it has blocked the actor's account, or when the
@@ -43,8 +35,9 @@ export async function loadReachableRecipient(
 
   const prefs = storedPrefs ?? createDefaultNotificationPrefs(profileId);
   const recipient = { profileId, accountId: access.accountId, prefs };
-  if (!isBlockedPair(actorAccess, access)) return recipient;
+  // A block stores an account id, so it applies to every profile of the blocked account.
   if (access.blockedAccountIds.includes(actorAccess.accountId)) return null;
+  if (!actorAccess.blockedAccountIds.includes(access.accountId)) return recipient;
   if (await readDocument(transaction, getBlockReference(actorProfileId, profileId))) return null;
 
   // The actor has blocked another profile of this account. A refusal would reveal that the two

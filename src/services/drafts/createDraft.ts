@@ -1,12 +1,11 @@
 import type { Firestore } from 'firebase/firestore';
 import type { PostCategory, ProfileType } from '@domain/catalog';
 import { getCountryCurrency } from '@domain/currency';
-import type { Post } from '@domain/post';
+import { getPostMediaUrls, type Post } from '@domain/post';
 import type { Profile } from '@domain/profile';
 import { buildYouTubeUrl } from '@domain/youtube';
 import { generateDocumentId } from '@/database/firestoreReads';
 import { getDeviceTimeZone } from '@/utils/timeZone';
-import { getPostMediaUrls } from './draftMedia';
 import type { PostDraft } from './postDraft';
 
 const DEFAULT_CATEGORIES: Record<ProfileType, PostCategory> = {

@@ -1,14 +1,11 @@
 // The files and uploads that belong to a draft, from adding a photo to deleting the draft.
 import { removeDuplicates } from '@domain/arrays';
+import { getPostMediaUrls } from '@domain/post';
 import type { PostMedia } from '@domain/postSchema';
 import { generateDocumentId } from '@/database/firestoreReads';
 import type { FileStore, Services } from '../services';
 import { deleteDraftRecord, findDraft, updateDraftPhotos } from './draftStorage';
 import type { DraftPhoto, PostDraft } from './postDraft';
-
-export function getPostMediaUrls({ photos, thumbnailUrl }: PostMedia): string[] {
-  return thumbnailUrl === null ? photos : [...photos, thumbnailUrl];
-}
 
 /** The local file, or the URL of a photo that the edited post already has. */
 export function getDraftPhotoUri(fileStore: FileStore, { id, fileName, url }: DraftPhoto): string {
