@@ -6,10 +6,10 @@ import type { VisibleComment } from '@domain/commentRows';
 import type { ProfileSummary } from '@domain/profile';
 import LinkedText from '@/components/ui/LinkedText';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAccountData } from '@/contexts/SessionContext';
 import { useRefreshPost } from '@/hooks/posts/postQueries';
 import { useProfile } from '@/hooks/profiles/profileQueries';
 import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
+import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useFormatters } from '@/i18n/useFormatters';
 import CommentAction from './CommentAction';
@@ -31,7 +31,7 @@ export default function CommentRow({ comment, isHighlighted, onReply }: Props): 
   const refreshPost = useRefreshPost();
   const { id: commentId, profileId, mentions, mentionHandles } = comment;
   const author = useProfile(profileId).data;
-  const isOwnComment = useAccountData().account.profileIds.includes(profileId);
+  const isOwnComment = useIsOwnProfile(profileId);
   // The listener for removed comments then takes the row away.
   const deletion = useMutation({
     mutationFn: () => api.deleteComment({ profileId, commentId }),

@@ -7,15 +7,15 @@ import NetworkEmptyView from '@/components/network/NetworkEmptyView';
 import Button from '@/components/ui/Button';
 import EmptyView from '@/components/ui/EmptyView';
 import { useSearchArea } from '@/contexts/SearchAreaContext';
-import { useAccountData } from '@/contexts/SessionContext';
 import { useNetwork } from '@/hooks/network/networkQueries';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 
 type Content = ComponentProps<typeof EmptyView>;
 type Props = { segment: FeedSegment; filter: FeedFilter };
 
 export default function FeedEmptyView({ segment, filter }: Props): ReactElement {
   const { t } = useTranslation();
-  const isSuspended = useAccountData().account.status === 'suspended';
+  const isSuspended = useIsSuspended();
   const hasConnections = !!useNetwork().data?.connectedIds.length;
   const { radiusKm, setRadiusKm } = useSearchArea();
   if (segment === 'network' && !hasConnections) return <NetworkEmptyView segment="connected" />;

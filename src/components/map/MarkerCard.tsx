@@ -12,16 +12,18 @@ import Avatar from '@/components/ui/Avatar';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import TruncatedText from '@/components/ui/TruncatedText';
-import { useAccountData } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { useOpenProfile } from '@/hooks/profiles/useOpenProfile';
+import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { spacing } from '@/theme/spacing';
 import { describeMusic, joinDetails } from './describeProfile';
 import FloatingCard from './FloatingCard';
 
 export default function MarkerCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
-  const { account } = useAccountData();
+  const isOwnProfile = useIsOwnProfile(profile.id);
+  const isSuspended = useIsSuspended();
   const openProfile = useOpenProfile();
   const getDistanceLabel = useDistanceLabel();
 
@@ -72,12 +74,12 @@ export default function MarkerCard({ profile }: { profile: Profile }): ReactElem
             onPress={() => openProfile(profile)}
           />
         )}
-        {!account.profileIds.includes(id) && (
+        {!isOwnProfile && (
           <Button
             isCompact
             icon="chat"
             label={t('map.card.message')}
-            isDisabled={account.status === 'suspended'}
+            isDisabled={isSuspended}
             onPress={() => router.navigate(`/chat/${id}`)}
           />
         )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
-import { useAccountData } from '@/contexts/SessionContext';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { spacing } from '@/theme/spacing';
 
 type Props = { segment: 'active' | 'expired' | 'drafts' | 'interested' };
@@ -13,7 +13,7 @@ type Props = { segment: 'active' | 'expired' | 'drafts' | 'interested' };
 /** A card, because EmptyView's illustration would push the button under the tab capsule. */
 export default function MeEmptyView({ segment }: Props): ReactElement {
   const { t } = useTranslation();
-  const canPost = useAccountData().account.status === 'active';
+  const canPost = !useIsSuspended();
   return (
     <Card style={styles.card}>
       <View style={styles.text}>

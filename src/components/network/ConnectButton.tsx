@@ -5,12 +5,12 @@ import { EMPTY_NETWORK } from '@domain/connection';
 import { getConnectionState, type ConnectionState } from '@domain/connectionState';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
-import { useAccountData } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { useChangeConnection, useNetwork } from '@/hooks/network/networkQueries';
 import { useConfirmRemoveConnection } from '@/hooks/network/useConfirmRemoveConnection';
 import { useProfile } from '@/hooks/profiles/profileQueries';
 import { useCanWrite } from '@/hooks/session/useCanWrite';
+import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { spacing } from '@/theme/spacing';
 
@@ -24,7 +24,7 @@ const ICONS_BY_STATE = {
 /** Shows and changes the active profile's connection to `profileId`. Absent for an own profile. */
 export default function ConnectButton({ profileId }: { profileId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const isOwnProfile = useAccountData().account.profileIds.includes(profileId);
+  const isOwnProfile = useIsOwnProfile(profileId);
   const isOnline = useIsOnline();
   const canWrite = useCanWrite();
   const network = useNetwork().data;

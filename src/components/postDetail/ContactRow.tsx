@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '@domain/profile';
 import AvatarRow from '@/components/ui/AvatarRow';
 import IconButton from '@/components/ui/IconButton';
-import { useAccountData } from '@/contexts/SessionContext';
 import { cacheProfile } from '@/hooks/profiles/profileQueries';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 
 type Props = { profile: Profile; subtitle: string; postId: string };
 
@@ -14,7 +14,7 @@ type Props = { profile: Profile; subtitle: string; postId: string };
 export default function ContactRow({ profile, subtitle, postId }: Props): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const isSuspended = useAccountData().account.status === 'suspended';
+  const isSuspended = useIsSuspended();
 
   function openRoute(path: string): void {
     cacheProfile(queryClient, profile);

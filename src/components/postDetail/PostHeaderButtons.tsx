@@ -4,10 +4,10 @@ import type { Post } from '@domain/post';
 import ActionMenuSheet, { type MenuAction } from '@/components/ui/ActionMenuSheet';
 import IconButton from '@/components/ui/IconButton';
 import { navigateBack } from '@/components/ui/navigateBack';
-import { useAccountData } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { useDeletePost } from '@/hooks/postDetail/postMutations';
 import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
+import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useShareLink } from '@/hooks/useShareLink';
 
@@ -18,7 +18,7 @@ export default function PostHeaderButtons({ post }: { post: Post }): ReactElemen
   const confirmAction = useConfirmation();
   const deletion = useDeletePost(post);
   const { buildReportAction, buildBlockAction } = useSafetyActions();
-  const isOwnPost = useAccountData().account.profileIds.includes(post.profileId);
+  const isOwnPost = useIsOwnProfile(post.profileId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const deleteAction: MenuAction = {

@@ -20,10 +20,10 @@ import Button from '@/components/ui/Button';
 import ListScreen from '@/components/ui/ListScreen';
 import SectionLabel from '@/components/ui/SectionLabel';
 import { showToast } from '@/components/ui/toast';
-import { useAccountData } from '@/contexts/SessionContext';
 import { useUpdateCommentDraft } from '@/hooks/comments/commentDrafts';
 import { useCommentList } from '@/hooks/comments/useCommentList';
 import { useScrollToRow } from '@/hooks/comments/useScrollToRow';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { spacing } from '@/theme/spacing';
 import PhotoCarousel from './PhotoCarousel';
 import PostContent from './PostContent';
@@ -33,7 +33,7 @@ type Props = { post: Post; linkedCommentId?: string };
 
 export default function PostWithComments({ post, linkedCommentId }: Props): ReactElement {
   const { t } = useTranslation();
-  const { account } = useAccountData();
+  const isSuspended = useIsSuspended();
   const listRef = useRef<LegendListRef>(null);
   const inputRef = useRef<TextInput>(null);
   const updateDraft = useUpdateCommentDraft(post.id);
@@ -43,7 +43,7 @@ export default function PostWithComments({ post, linkedCommentId }: Props): Reac
   );
   const scrollToRow = useScrollToRow(listRef, list.items, linkedCommentId);
   const hasPhotos = post.photos.length > 0;
-  const canComment = account.status === 'active' && post.status !== 'hidden';
+  const canComment = !isSuspended && post.status !== 'hidden';
 
   useEffect(() => {
     if (isLinkedCommentMissing) showToast(t('errors.COMMENT_NOT_FOUND'));

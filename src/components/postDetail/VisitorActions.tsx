@@ -7,9 +7,10 @@ import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import IconButton from '@/components/ui/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useActiveProfile } from '@/contexts/SessionContext';
 import { useInterestToggle } from '@/hooks/postDetail/useInterestToggle';
 import { useCanWrite } from '@/hooks/session/useCanWrite';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { useOpenWhatsApp } from '@/hooks/useOpenWhatsApp';
 
 type Props = { post: Post; isActive: boolean };
@@ -18,7 +19,7 @@ export default function VisitorActions({ post, isActive }: Props): ReactElement 
   const { t } = useTranslation();
   const { api } = useServices();
   const profileId = useActiveProfile().id;
-  const isSuspended = useAccountData().account.status === 'suspended';
+  const isSuspended = useIsSuspended();
   const canWrite = useCanWrite();
   const openWhatsApp = useOpenWhatsApp();
   const { isInterested, toggleInterest } = useInterestToggle(post.id);

@@ -6,14 +6,17 @@ import ConnectButton from '@/components/network/ConnectButton';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import { showToast } from '@/components/ui/toast';
-import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useActiveProfile } from '@/contexts/SessionContext';
+import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
 import EditProfileButton from './EditProfileButton';
 
 /** The server refuses a connection or a chat within one account, so own profiles offer neither. */
 export default function ProfileActions({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
-  const { account } = useAccountData();
+  const isOwnProfile = useIsOwnProfile(profile.id);
+  const isSuspended = useIsSuspended();
   const activeProfileId = useActiveProfile().id;
   const switchProfile = useSwitchProfile();
 
@@ -23,7 +26,7 @@ export default function ProfileActions({ profile }: { profile: Profile }): React
   }
 
   if (profile.id === activeProfileId) return <EditProfileButton />;
-  if (account.profileIds.includes(profile.id)) {
+  if (isOwnProfile) {
     return (
       <Button
         variant="secondary"
@@ -40,7 +43,7 @@ export default function ProfileActions({ profile }: { profile: Profile }): React
         variant="secondary"
         icon="chat"
         label={t('profiles.message')}
-        isDisabled={account.status === 'suspended'}
+        isDisabled={isSuspended}
         onPress={() => router.navigate(`/chat/${profile.id}`)}
       />
     </ButtonRow>

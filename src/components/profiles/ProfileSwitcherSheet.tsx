@@ -9,6 +9,7 @@ import Sheet from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
 import { playSelectionHaptic } from '@/utils/haptics';
 import ProfileSwitcherRow from './ProfileSwitcherRow';
@@ -17,7 +18,8 @@ type Props = { isVisible: boolean; onClose: () => void };
 
 export default function ProfileSwitcherSheet({ isVisible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { account, profiles } = useAccountData();
+  const { profiles } = useAccountData();
+  const isSuspended = useIsSuspended();
   const activeProfileId = useActiveProfile().id;
   const unreadCounts = useUnreadCounts();
   const switchProfile = useSwitchProfile();
@@ -69,7 +71,7 @@ export default function ProfileSwitcherSheet({ isVisible, onClose }: Props): Rea
             variant="secondary"
             icon="add"
             label={t('profiles.switcher.add')}
-            isDisabled={account.status === 'suspended'}
+            isDisabled={isSuspended}
             onPress={addProfile}
           />
         </>

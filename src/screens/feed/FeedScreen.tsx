@@ -17,8 +17,9 @@ import IconButton from '@/components/ui/IconButton';
 import ListScreen from '@/components/ui/ListScreen';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSearchArea } from '@/contexts/SearchAreaContext';
-import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useActiveProfile } from '@/contexts/SessionContext';
 import { useFeed } from '@/hooks/feed/useFeed';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { useTabListRef } from '@/hooks/useTabListRef';
 import { spacing } from '@/theme/spacing';
 
@@ -28,7 +29,7 @@ const ESTIMATED_CARD_HEIGHT = 260;
 export default function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const { cityName, radiusKm } = useSearchArea();
-  const isSuspended = useAccountData().account.status === 'suspended';
+  const isSuspended = useIsSuspended();
   const filters = listFeedFilters(useActiveProfile().type);
   const [segment, setSegment] = useState<FeedSegment>('nearby');
   const [selectedFilter, setSelectedFilter] = useState<FeedFilter>('all');

@@ -13,11 +13,13 @@ import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
 import { generateDocumentId } from '@/database/firestoreReads';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 
 export default function CreateProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { firestore } = useServices();
-  const { account, profiles } = useAccountData();
+  const { profiles } = useAccountData();
+  const isSuspended = useIsSuspended();
   // One id for every attempt, so that a retry after a lost response creates no second profile.
   const [profileId] = useState(() => generateDocumentId(firestore));
   const [type, setType] = useState<ProfileType | null>(null);
@@ -36,7 +38,7 @@ export default function CreateProfileScreen(): ReactElement {
       />
     );
   }
-  if (account.status === 'suspended') {
+  if (isSuspended) {
     return (
       <ScrollScreen {...header}>
         <EmptyView

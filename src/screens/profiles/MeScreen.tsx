@@ -13,9 +13,10 @@ import Button from '@/components/ui/Button';
 import ListScreen from '@/components/ui/ListScreen';
 import type { ListState } from '@/components/ui/listState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
+import { useActiveProfile } from '@/contexts/SessionContext';
 import { useInterestedPosts } from '@/hooks/posts/useInterestedPosts';
 import { useProfilePosts } from '@/hooks/posts/useProfilePosts';
+import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 
 const SEGMENTS = ['active', 'expired', 'drafts', 'interested'] as const;
 type Segment = (typeof SEGMENTS)[number];
@@ -23,7 +24,7 @@ type Segment = (typeof SEGMENTS)[number];
 export default function MeScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useActiveProfile();
-  const canPost = useAccountData().account.status === 'active';
+  const canPost = !useIsSuspended();
   const [segment, setSegment] = useState<Segment>('active');
   const lists: Record<Segment, ListState<Post>> = {
     active: useProfilePosts(profile.id, 'active', segment === 'active'),
