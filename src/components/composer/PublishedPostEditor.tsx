@@ -7,7 +7,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
 import { usePost } from '@/hooks/posts/postQueries';
 import { createEditDraft } from '@/services/drafts/createDraft';
-import { readDrafts } from '@/services/drafts/draftStorage';
+import { findDraftByPostId } from '@/services/drafts/draftStorage';
 import ComposerUnavailable from './ComposerUnavailable';
 import DraftEditor from './DraftEditor';
 
@@ -39,7 +39,7 @@ export default function PublishedPostEditor({ postId }: { postId: string }): Rea
   }
   return (
     <DraftEditor
-      findSavedDraft={() => readDrafts(localStore).find((draft) => draft.postId === postId)}
+      findSavedDraft={() => findDraftByPostId(localStore, postId)}
       createDraft={() => createEditDraft(firestore, post, i18n.language)}
     />
   );

@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { cachePost, cachePostRemoval, invalidatePostLists } from '@/hooks/posts/postQueries';
 import { useFormatters } from '@/i18n/useFormatters';
 import { deleteDraft } from '@/services/drafts/draftMedia';
-import { readDrafts } from '@/services/drafts/draftStorage';
+import { findDraftByPostId } from '@/services/drafts/draftStorage';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 function useApplyPostChange(): (post: Post) => void {
@@ -62,7 +62,7 @@ export function useDeletePost({
     mutationFn: () => services.api.deletePost({ profileId, postId }),
     onSuccess() {
       cachePostRemoval(queryClient, postId);
-      const unsavedEdit = readDrafts(services.localStore).find((draft) => draft.postId === postId);
+      const unsavedEdit = findDraftByPostId(services.localStore, postId);
       if (unsavedEdit) deleteDraft(services, unsavedEdit.id);
       showToast(t('posts.delete.done'));
     },

@@ -31,6 +31,10 @@ export function cacheProfile(queryClient: QueryClient, profile: Profile): void {
   queryClient.setQueryData(getProfileQueryKey(profile.id), profile);
 }
 
+export function cacheProfileRemoval(queryClient: QueryClient, profileId: string): void {
+  queryClient.setQueryData(getProfileQueryKey(profileId), null);
+}
+
 /** `data` is null for a deleted, hidden or blocked profile. Look-ups are batched and cached. */
 export function useProfile(profileId: string): LoadState<Profile | null> {
   const { firestore } = useServices();

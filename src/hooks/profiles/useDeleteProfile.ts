@@ -5,20 +5,20 @@ import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { invalidatePostLists } from '@/hooks/posts/postQueries';
 import { useConfirmation } from '@/hooks/useConfirmation';
-import { getProfileQueryOptions } from './profileQueries';
+import { cacheProfileRemoval } from './profileQueries';
 
 type ProfileDeletion = { isDeleting: boolean; confirmDeletion: (profile: ProfileSummary) => void };
 
 /** Afterwards the session selects another profile, or returns to Create Profile. */
 export function useDeleteProfile(): ProfileDeletion {
   const { t } = useTranslation();
-  const { api, firestore } = useServices();
+  const { api } = useServices();
   const queryClient = useQueryClient();
   const confirmAction = useConfirmation();
   const { mutate, isPending } = useMutation({
     mutationFn: ({ id }: ProfileSummary) => api.deleteProfile({ profileId: id }),
     onSuccess(_result, { id, name }) {
-      queryClient.setQueryData(getProfileQueryOptions(firestore, id).queryKey, null);
+      cacheProfileRemoval(queryClient, id);
       invalidatePostLists(queryClient);
       showToast(t('profiles.deletion.done', { name }));
     },

@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import type { AccountData } from '@/database/accounts';
+import { getAccountQueryKey } from '@/hooks/session/accountQueryKey';
 
 export type BlockTarget = { id: string; name: string };
 type BlockChange = { target: BlockTarget; action: 'block' | 'blockForAllProfiles' | 'unblock' };
@@ -33,7 +34,7 @@ export function useChangeBlock(): (change: BlockChange) => void {
 
   function cacheBlockChange(change: BlockChange): void {
     queryClient.setQueryData<AccountData>(
-      ['account', accountId],
+      getAccountQueryKey(accountId),
       (data) => data && { ...data, blockList: applyBlockChange(data.blockList, profileId, change) },
     );
   }

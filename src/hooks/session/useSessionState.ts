@@ -7,6 +7,7 @@ import { subscribeToAccountData, type AccountData } from '@/database/accounts';
 import { useConnectivityMonitor } from '@/hooks/connectivity/useConnectivityMonitor';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useLocalValue } from '@/hooks/storage/useLocalValue';
+import { getAccountQueryKey } from './accountQueryKey';
 import { useSignOut } from './useSignOut';
 import { activeProfileIdEntry } from './useSwitchProfile';
 import { useUserId } from './useUserId';
@@ -43,7 +44,7 @@ export function useSessionState(): Session {
   const { firestore } = useServices();
   const userId = useUserId();
   const { data, error, retry } = useLiveQuery<AccountData | null>({
-    queryKey: ['account', userId ?? null],
+    queryKey: getAccountQueryKey(userId ?? null),
     subscribe: userId ? (observer) => subscribeToAccountData(firestore, userId, observer) : null,
     isPersisted: true,
   });

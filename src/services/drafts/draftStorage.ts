@@ -19,6 +19,10 @@ export function findDraft(localStore: LocalStore, draftId: string): PostDraft | 
   return readDrafts(localStore).find(({ id }) => id === draftId);
 }
 
+export function findDraftByPostId(localStore: LocalStore, postId: string): PostDraft | undefined {
+  return readDrafts(localStore).find((draft) => draft.postId === postId);
+}
+
 /** Applies the user's `changes` to the stored draft, or to `initialDraft` when it is not stored. */
 export function saveDraft(
   localStore: LocalStore,
