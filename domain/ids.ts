@@ -5,6 +5,11 @@ export const documentIdSchema = z.string().regex(/^[A-Za-z0-9]{20}$/);
 
 export const pairIdSchema = z.string().regex(/^[A-Za-z0-9]{20}_[A-Za-z0-9]{20}$/);
 
+/** False for a malformed id from a link, which Firestore could read as a path. */
+export function isDocumentId(text: string): boolean {
+  return documentIdSchema.safeParse(text).success;
+}
+
 export function sortProfileIds(firstId: string, secondId: string): [string, string] {
   return firstId < secondId ? [firstId, secondId] : [secondId, firstId];
 }

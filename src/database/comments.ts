@@ -13,7 +13,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import type { PostComment } from '@domain/comment';
-import { documentIdSchema } from '@domain/ids';
+import { isDocumentId } from '@domain/ids';
 import type { EpochMs } from '@domain/time';
 import {
   fetchDocumentIfReadable,
@@ -57,7 +57,7 @@ export async function fetchCommentWithContext(
   postId: string,
   commentId: string,
 ): Promise<PostComment[]> {
-  if (!documentIdSchema.safeParse(commentId).success) return [];
+  if (!isDocumentId(commentId)) return [];
   const comment = await fetchDocumentIfReadable<PostComment>(doc(firestore, 'comments', commentId));
   if (comment?.postId !== postId) return [];
 

@@ -1,12 +1,5 @@
-import {
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  Timestamp,
-  type Query,
-} from 'firebase/firestore';
+import { limit, query, type Query } from 'firebase/firestore';
+import type { SortKey } from '@domain/feed/feedOrder';
 import type { HistoryPaging } from '@domain/pagedHistory';
 import type { EpochMs } from '@domain/time';
 import {
@@ -15,6 +8,7 @@ import {
   type DataObserver,
   type Unsubscribe,
 } from './firestoreReads';
+import { buildOrderConstraints } from './orderConstraints';
 
 /** A list that is read newest first: its latest page live, and each older page once. */
 export type HistorySource<T> = HistoryPaging<T> & {
@@ -26,19 +20,15 @@ export function createHistorySource<
   Field extends string,
   T extends { id: string } & Record<Field, EpochMs>,
 >(documents: Query, timeField: Field, pageSize: number): HistorySource<T> {
-  const pageQuery = query(
-    documents,
-    orderBy(timeField, 'desc'),
-    orderBy(documentId(), 'desc'),
-    limit(pageSize),
-  );
+  function buildPageQuery(lastReadKey: SortKey | null): Query {
+    const ordering = buildOrderConstraints(timeField, 'desc', lastReadKey);
+    return query(documents, ...ordering, limit(pageSize));
+  }
   return {
     pageSize,
     getTime: (item) => item[timeField],
-    subscribeToLatestPage: (observer) => subscribeToDocuments(pageQuery, observer),
+    subscribeToLatestPage: (observer) => subscribeToDocuments(buildPageQuery(null), observer),
     fetchOlderPage: (cursor) =>
-      fetchDocuments(
-        query(pageQuery, startAfter(Timestamp.fromMillis(cursor[timeField]), cursor.id)),
-      ),
+      fetchDocuments(buildPageQuery({ time: cursor[timeField], id: cursor.id })),
   };
 }

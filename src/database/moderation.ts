@@ -10,7 +10,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { SortKey } from '@domain/feed/feedOrder';
-import { documentIdSchema } from '@domain/ids';
+import { isDocumentId } from '@domain/ids';
 import type { BlockedTermList, ModerationAction, Report } from '@domain/moderation';
 import {
   fetchDocument,
@@ -55,7 +55,7 @@ export function fetchModerationActionPage(
 
 /** Also null for a malformed id in a link. */
 export async function fetchReport(firestore: Firestore, reportId: string): Promise<Report | null> {
-  if (!documentIdSchema.safeParse(reportId).success) return null;
+  if (!isDocumentId(reportId)) return null;
   return fetchDocument<Report>(doc(firestore, 'reports', reportId));
 }
 

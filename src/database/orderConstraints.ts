@@ -10,7 +10,7 @@ import type { SortKey } from '@domain/feed/feedOrder';
 
 /** Orders by `timeField` and then by id, and continues after `lastReadKey`. */
 export function buildOrderConstraints(
-  timeField: 'createdAt' | 'eventAt',
+  timeField: string,
   direction: OrderByDirection,
   lastReadKey: SortKey | null,
 ): QueryConstraint[] {

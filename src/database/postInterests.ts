@@ -1,17 +1,8 @@
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  Timestamp,
-  where,
-  documentId,
-  type Firestore,
-} from 'firebase/firestore';
+import { collection, doc, limit, query, where, type Firestore } from 'firebase/firestore';
+import { NEWEST_FIRST } from '@domain/feed/feedOrder';
 import { getInterestId, type Interest, type Post } from '@domain/post';
 import { fetchDocument, fetchDocuments } from './firestoreReads';
+import { buildOrderConstraints } from './orderConstraints';
 
 export const POST_INTEREST_PAGE_SIZE = 20;
 
@@ -29,16 +20,14 @@ export async function fetchIsInterested(
 export function fetchPostInterests(
   firestore: Firestore,
   post: Post,
-  after: Interest | null,
+  cursor: Interest | null,
 ): Promise<Interest[]> {
   return fetchDocuments(
     query(
       collection(firestore, 'interests'),
       where('postId', '==', post.id),
       where('postProfileId', '==', post.profileId),
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(after ? [startAfter(Timestamp.fromMillis(after.createdAt), after.id)] : []),
+      ...buildOrderConstraints('createdAt', 'desc', cursor && NEWEST_FIRST.getSortKey(cursor)),
       limit(POST_INTEREST_PAGE_SIZE),
     ),
   );

@@ -1,6 +1,6 @@
 import { doc, type Firestore } from 'firebase/firestore';
 import { getErrorCode } from '@domain/errors';
-import { documentIdSchema } from '@domain/ids';
+import { isDocumentId } from '@domain/ids';
 import type { Post } from '@domain/post';
 import {
   fetchDocumentIfReadable,
@@ -11,7 +11,7 @@ import {
 
 /** Null for a deleted post, for another profile's hidden post, and for a malformed id in a link. */
 export async function fetchPost(firestore: Firestore, postId: string): Promise<Post | null> {
-  if (!documentIdSchema.safeParse(postId).success) return null;
+  if (!isDocumentId(postId)) return null;
   return fetchDocumentIfReadable<Post>(doc(firestore, 'posts', postId));
 }
 
@@ -21,7 +21,7 @@ export function subscribeToPost(
   postId: string,
   { onData, onError }: DataObserver<Post | null>,
 ): Unsubscribe {
-  if (!documentIdSchema.safeParse(postId).success) {
+  if (!isDocumentId(postId)) {
     onData(null);
     return () => undefined;
   }
