@@ -9,7 +9,6 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocalStore } from './localStore';
 import type { PhotoService } from './photoService';
 import type { MapViewProps } from './mapView';
-import type { OpenUrl } from './openUrl';
 import type { PushService } from './pushService';
 import type { VideoPlayerProps } from './videoPlayer';
 
@@ -57,7 +56,8 @@ export type DeviceServices = {
   photos: PhotoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
-  openUrl: OpenUrl;
+  /** Opens `url` in another app. Rejects when no installed app handles it. */
+  openUrl: (url: string) => Promise<unknown>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
 };
 

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { ProfileSummary } from '@domain/profile';
-import ActionMenuSheet, { type MenuAction } from '@/components/ui/ActionMenuSheet';
-import IconButton from '@/components/ui/IconButton';
+import ActionMenuButton from '@/components/ui/ActionMenuButton';
+import type { MenuAction } from '@/components/ui/ActionMenuSheet';
 import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
 import { useChatName } from './useChatName';
 
@@ -14,7 +13,6 @@ export default function ConversationMenu({ profileId, profile }: Props): ReactEl
   const { t } = useTranslation();
   const name = useChatName(profile);
   const { buildReportAction, buildBlockAction } = useSafetyActions();
-  const [isVisible, setIsVisible] = useState(false);
   const viewAction: MenuAction = {
     label: t('chat.viewProfile'),
     icon: 'person',
@@ -22,22 +20,8 @@ export default function ConversationMenu({ profileId, profile }: Props): ReactEl
   };
   const reportAction = buildReportAction({ type: 'profile', id: profileId });
   const blockAction = buildBlockAction({ id: profileId, name });
-  // A deleted profile can still be blocked, which also keeps away its account's other profiles.
+  // A deleted profile can still be blocked, and the block applies to its whole account.
   const actions = profile === null ? [blockAction] : [viewAction, reportAction, blockAction];
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
-  return (
-    <>
-      <IconButton icon="more" label={t('common.moreOptions')} onPress={openMenu} />
-      <ActionMenuSheet
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}
-        actions={actions}
-      />
-    </>
-  );
+  return <ActionMenuButton actions={actions} />;
 }

@@ -5,10 +5,12 @@ import { spacing } from '@/theme/spacing';
 import SkeletonBlock from './SkeletonBlock';
 import SkeletonGroup from './SkeletonGroup';
 
-export default function TimelineSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+const ROW_COUNT = 5;
+
+export default function TimelineSkeleton(): ReactElement {
   return (
     <SkeletonGroup gap={0}>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock width={2} height={80} radius={0} />
           <View style={styles.text}>
