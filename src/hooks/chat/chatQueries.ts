@@ -19,10 +19,13 @@ export function useConversations(): ListState<Conversation> {
   const { firestore } = useServices();
   const profileId = useActiveProfile().id;
   const isProfileVisible = useIsProfileVisible();
-  const list = useLiveHistory({
+  const isFocused = useIsFocused();
+  const history = useLiveHistory({
     queryKey: ['conversations', profileId],
     source: createConversationSource(firestore, profileId),
   });
+  // A covered list can lose its layout and report its end, which must not read older pages.
+  const list = { ...history, hasNextPage: history.hasNextPage && isFocused };
   const items = list.items.filter((item) => isProfileVisible(getOtherProfileId(item, profileId)));
 
   // A page of blocked profiles leaves nothing to scroll, so scrolling cannot load the next one.
