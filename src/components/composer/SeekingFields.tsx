@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ENGAGEMENTS, type PostCategory } from '@domain/catalog';
-import CatalogSelectField from '@/components/profiles/CatalogSelectField';
-import ChipGroup from '@/components/ui/ChipGroup';
-import SectionLabel from '@/components/ui/SectionLabel';
+import CatalogSelectField from '@/components/ui/CatalogSelectField';
+import OptionalChoiceField from '@/components/ui/OptionalChoiceField';
 import type { PostFormControl } from '@/hooks/composer/useDraftForm';
-import { spacing } from '@/theme/spacing';
 
 type Props = { control: PostFormControl; category: PostCategory };
 
@@ -32,16 +29,12 @@ export default function SeekingFields({ control, category }: Props): ReactElemen
         onChange={instruments.onChange}
       />
       <CatalogSelectField catalog="genre" values={genres.value} onChange={genres.onChange} />
-      <View style={styles.engagement}>
-        <SectionLabel label={t('composer.engagement')} />
-        <ChipGroup
-          options={engagementOptions}
-          value={engagement.value}
-          onChange={(value) => engagement.onChange(value === engagement.value ? null : value)}
-        />
-      </View>
+      <OptionalChoiceField
+        label={t('composer.engagement')}
+        options={engagementOptions}
+        value={engagement.value}
+        onChange={engagement.onChange}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ engagement: { gap: spacing.xs } });

@@ -3,36 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COMMITMENTS, PROFILE_TYPES, SKILL_LEVELS } from '@domain/catalog';
 import type { ProfileFilters } from '@domain/geo/profileFilters';
-import CatalogSelectField from '@/components/profiles/CatalogSelectField';
-import ChipGroup from '@/components/ui/ChipGroup';
+import CatalogSelectField from '@/components/ui/CatalogSelectField';
 import FieldMessage from '@/components/ui/FieldMessage';
-import SectionLabel from '@/components/ui/SectionLabel';
+import MultipleChoiceField from '@/components/ui/MultipleChoiceField';
 import SwitchRow from '@/components/ui/SwitchRow';
 import { spacing } from '@/theme/spacing';
-
-type ChipFieldProps<T> = {
-  label: string;
-  allValues: readonly T[];
-  getValueLabel: (value: T) => string;
-  values: T[];
-  onChange: (values: T[]) => void;
-};
-
-function ChipField<T extends string>({
-  label,
-  allValues,
-  getValueLabel,
-  values,
-  onChange,
-}: ChipFieldProps<T>): ReactElement {
-  const options = allValues.map((value) => ({ value, label: getValueLabel(value) }));
-  return (
-    <View style={styles.field}>
-      <SectionLabel label={label} />
-      <ChipGroup isMultiple options={options} values={values} onValuesChange={onChange} />
-    </View>
-  );
-}
 
 type Props = { filters: ProfileFilters; onChange: (filters: ProfileFilters) => void };
 
@@ -40,10 +15,12 @@ export default function ProfileFilterFields({ filters, onChange }: Props): React
   const { t } = useTranslation();
   return (
     <View style={styles.fields}>
-      <ChipField
+      <MultipleChoiceField
         label={t('map.filters.types')}
-        allValues={PROFILE_TYPES}
-        getValueLabel={(type) => t(`catalog.profileType.${type}`)}
+        options={PROFILE_TYPES.map((value) => ({
+          value,
+          label: t(`catalog.profileType.${value}`),
+        }))}
         values={filters.types}
         onChange={(types) => onChange({ ...filters, types })}
       />
@@ -62,17 +39,15 @@ export default function ProfileFilterFields({ filters, onChange }: Props): React
         values={filters.genres}
         onChange={(genres) => onChange({ ...filters, genres })}
       />
-      <ChipField
+      <MultipleChoiceField
         label={t('map.filters.levels')}
-        allValues={SKILL_LEVELS}
-        getValueLabel={(level) => t(`catalog.skillLevel.${level}`)}
+        options={SKILL_LEVELS.map((value) => ({ value, label: t(`catalog.skillLevel.${value}`) }))}
         values={filters.levels}
         onChange={(levels) => onChange({ ...filters, levels })}
       />
-      <ChipField
+      <MultipleChoiceField
         label={t('map.filters.commitments')}
-        allValues={COMMITMENTS}
-        getValueLabel={(commitment) => t(`catalog.commitment.${commitment}`)}
+        options={COMMITMENTS.map((value) => ({ value, label: t(`catalog.commitment.${value}`) }))}
         values={filters.commitments}
         onChange={(commitments) => onChange({ ...filters, commitments })}
       />

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { COMMITMENTS, WEEKDAYS } from '@domain/catalog';
 import type { ProfileFormValues } from '@domain/profileSchema';
 import Card from '@/components/ui/Card';
-import ChipGroup from '@/components/ui/ChipGroup';
-import SectionLabel from '@/components/ui/SectionLabel';
+import MultipleChoiceField from '@/components/ui/MultipleChoiceField';
+import OptionalChoiceField from '@/components/ui/OptionalChoiceField';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { spacing } from '@/theme/spacing';
-import OptionalChoiceField from './OptionalChoiceField';
 
 /** For musicians and bands. */
 export default function AvailabilityFields(): ReactElement {
@@ -34,21 +31,18 @@ export default function AvailabilityFields(): ReactElement {
           />
         )}
       />
-      <View style={styles.field}>
-        <SectionLabel label={t('profiles.freeDays')} />
-        <Controller
-          control={control}
-          name="availableDays"
-          render={({ field }) => (
-            <ChipGroup
-              isMultiple
-              options={dayOptions}
-              values={field.value}
-              onValuesChange={field.onChange}
-            />
-          )}
-        />
-      </View>
+      <Controller
+        control={control}
+        name="availableDays"
+        render={({ field }) => (
+          <MultipleChoiceField
+            label={t('profiles.freeDays')}
+            options={dayOptions}
+            values={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <Card hasPadding={false}>
         <Controller
           control={control}
@@ -66,5 +60,3 @@ export default function AvailabilityFields(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: spacing.xs } });

@@ -3,8 +3,8 @@ import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isBusinessType, SKILL_LEVELS } from '@domain/catalog';
 import type { ProfileFormValues } from '@domain/profileSchema';
-import CatalogSelectField from '@/components/profiles/CatalogSelectField';
-import OptionalChoiceField from './OptionalChoiceField';
+import CatalogSelectField from '@/components/ui/CatalogSelectField';
+import OptionalChoiceField from '@/components/ui/OptionalChoiceField';
 
 /** The fields that the map's main filters search. */
 export default function MusicFields(): ReactElement {

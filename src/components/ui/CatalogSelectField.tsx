@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GENRES, INSTRUMENTS, type Genre, type Instrument } from '@domain/catalog';
-import { joinAccessibilityLabel } from '@/components/ui/accessibility';
-import Button from '@/components/ui/Button';
-import ChipGroup from '@/components/ui/ChipGroup';
-import SectionLabel from '@/components/ui/SectionLabel';
 import { spacing } from '@/theme/spacing';
+import { joinAccessibilityLabel } from './accessibility';
+import Button from './Button';
+import ChipGroup from './ChipGroup';
+import SectionLabel from './SectionLabel';
 
 type CatalogIds = { instrument: Instrument; genre: Genre };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ChipGroup from '@/components/ui/ChipGroup';
-import SectionLabel from '@/components/ui/SectionLabel';
 import { spacing } from '@/theme/spacing';
+import ChipGroup from './ChipGroup';
+import SectionLabel from './SectionLabel';
 
 type Props<T> = {
   label: string;
