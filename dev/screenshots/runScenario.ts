@@ -4,6 +4,8 @@ import type { Scenario } from './scenario';
 
 /** The browser logs every refused request, which offline and error scenarios cause on purpose. */
 const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore/;
+/** Twice Playwright's default, since some states appear only after the app's own timeouts. */
+const ACTION_TIMEOUT_MS = 60_000;
 
 /** Rejects when the scenario fails or the page reports an error. */
 export async function runScenario(
@@ -16,6 +18,7 @@ export async function runScenario(
     locale: language,
     timezoneId: 'America/Sao_Paulo',
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
   page.on('console', (message) => {

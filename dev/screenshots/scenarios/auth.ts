@@ -1,13 +1,5 @@
-import type { Page } from 'playwright-core';
+import { fillField, pressButton } from '../pageActions';
 import type { Scenario } from '../scenario';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
 
 export default [
   {

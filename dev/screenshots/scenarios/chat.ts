@@ -1,32 +1,21 @@
-import type { Page, Route } from 'playwright-core';
-import type { CallableName } from '@domain/callables';
 import { MINUTE_MS } from '@domain/time';
 import { getSeedId } from '../../seed/seedId';
 import { captureScreen as capturePage, PHONE_VIEWPORT } from '../captureScreen';
-import { pressButton, waitForText } from '../pageActions';
+import {
+  abortFirestore,
+  interceptCallable,
+  pressButton,
+  sendMessage,
+  stallFirestore,
+  waitForCachedText,
+  waitForText,
+} from '../pageActions';
 import type { Scenario } from '../scenario';
 
 const LONG_PRESS = { delay: 900 };
-const FIRESTORE_PATTERN = /google\.firestore/;
 
 function getChatPath(handle: string): string {
   return `/chat/${getSeedId(handle)}`;
-}
-
-async function sendMessage(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await pressButton(page, 'Send');
-}
-
-/** Without `respond`, the request stays pending. */
-async function interceptCallable(
-  page: Page,
-  name: CallableName,
-  respond?: (route: Route) => Promise<void>,
-): Promise<void> {
-  await page.route(/\/api$/, (route) =>
-    route.request().postData()?.includes(name) ? respond?.(route) : route.fallback(),
-  );
 }
 
 /** Opens `path`, waits for `text` and captures the screen. */
@@ -97,6 +86,15 @@ export default [
     path: getChatPath('zeca_trovao'),
     text: 'You blocked it',
   }),
+  createStaticScenario('chat/cannot-message', {
+    path: getChatPath('trio_lumen'),
+    text: "Can't message this profile",
+  }),
+  createStaticScenario('chat/empty', {
+    login: 'newcomer',
+    path: getChatPath('bob_drums'),
+    text: 'Say hello',
+  }),
   createStaticScenario('chat/suspended', {
     login: 'suspended',
     path: getChatPath('rafa_batera'),
@@ -162,7 +160,7 @@ export default [
     async run({ page, openPath, captureScreen }) {
       await openPath('/network');
       await page.getByRole('tab', { name: 'Chats' }).waitFor();
-      await page.route(FIRESTORE_PATTERN, () => undefined);
+      await stallFirestore(page);
       await page.getByRole('tab', { name: 'Chats' }).click();
       await captureScreen('chat/list-loading');
       await openPath(getChatPath('estudio_aurora'));
@@ -178,8 +176,9 @@ export default [
       await pressButton(page, /^Estúdio Aurora/);
       await waitForText(page, 'I have Tuesday at 7');
       await captureScreen('chat/several-days');
+      await waitForCachedText(page, 'I have Tuesday at 7');
 
-      await page.route(FIRESTORE_PATTERN, (route) => route.abort());
+      await abortFirestore(page);
       await openPath('/chats');
       await waitForText(page, 'Offline');
       await captureScreen('chat/list-offline');

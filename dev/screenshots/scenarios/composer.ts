@@ -2,16 +2,14 @@ import type { Locator, Page } from 'playwright-core';
 import type { ErrorDetails } from '@domain/errors';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import { getSeedId } from '../../seed/seedId';
+import { findButton, interceptCallable, pressButton, stallFirestore } from '../pageActions';
 import type { Scenario } from '../scenario';
 
+const UPLOAD_PATTERN = /\/media\?/;
 const PHOTO_PATHS = [
   ...['keyboard-1', 'microphone-1', 'score-1', 'keyboard-2', 'headphones-1'],
   ...['mixer-1', 'guitar-1', 'drums-1', 'violin-1', 'saxophone-1'],
 ].map((name) => `dev/seed/images/photos/${name}.jpg`);
-
-function findButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function findField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
@@ -24,18 +22,17 @@ async function scrollToCenter(locator: Locator): Promise<void> {
 async function fillOffer(page: Page, photoCount: number): Promise<void> {
   await findField(page, 'Title').fill('Piano lessons for beginners');
   const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, 'Add photos').click();
+  await pressButton(page, 'Add photos');
   await (await fileChooser).setFiles(PHOTO_PATHS.slice(0, photoCount));
   await page.getByRole('button', { name: /^Publish as/, disabled: false }).waitFor();
 }
 
 /** Answers publishPost with a refusal, so that the demo data stays as it is. */
 async function refusePublishing(page: Page, details: ErrorDetails): Promise<void> {
-  await page.route(/\/api$/, (route) => {
-    if (!route.request().postData()?.includes('publishPost')) return route.fallback();
-    const error = { status: 'FAILED_PRECONDITION', message: details.code, details };
-    return route.fulfill({ status: 400, json: { error } });
-  });
+  const error = { status: 'FAILED_PRECONDITION', message: details.code, details };
+  await interceptCallable(page, 'publishPost', (route) =>
+    route.fulfill({ status: 400, json: { error } }),
+  );
 }
 
 export default [
@@ -51,14 +48,14 @@ export default [
       await findField(page, 'Discount').fill('20');
       await scrollToCenter(findField(page, 'Title'));
       await captureScreen('composer/offer', { isMainScreen: true });
-      await findButton(page, 'Add a YouTube video').click();
+      await pressButton(page, 'Add a YouTube video');
       await findField(page, 'YouTube link 1').fill('youtube.com/user/SomeBand');
       await findField(page, 'Discount').fill('95');
       await scrollToCenter(findField(page, 'Title'));
-      await findButton(page, /^Publish as/).click();
+      await pressButton(page, /^Publish as/);
       await page.getByText('Not a YouTube link').waitFor();
       await captureScreen('composer/errors', { isMainScreen: true });
-      await findButton(page, 'Currency, BRL').click();
+      await pressButton(page, 'Currency, BRL');
       await captureScreen('composer/currency');
       await openPath('/compose');
       await page.getByText('Draft restored').waitFor();
@@ -83,11 +80,11 @@ export default [
       await scrollToCenter(page.getByRole('checkbox', { name: 'Jazz' }));
       await captureScreen('composer/musician-wanted');
       await page.getByRole('radio', { name: 'Gig or event' }).click();
-      await findButton(page, /^Date and time/).click();
+      await pressButton(page, /^Date and time/);
       const eventDay = new Date(Date.now() + 12 * DAY_MS).toISOString().split('T')[0];
       await page.getByLabel('Date and time', { exact: true }).fill(`${eventDay}T21:00`);
       await captureScreen('composer/date-picker');
-      await findButton(page, 'Done').click();
+      await pressButton(page, 'Done');
       await scrollToCenter(findButton(page, 'Show for 15 days'));
       await captureScreen('composer/gig');
     },
@@ -100,29 +97,30 @@ export default [
       await fillOffer(page, 10);
       await scrollToCenter(findButton(page, 'Photo 5 of 9'));
       await captureScreen('composer/tenth-photo');
-      await findButton(page, 'OK').click();
-      await findButton(page, 'Photo 3 of 9').click();
+      await pressButton(page, 'OK');
+      await pressButton(page, 'Photo 3 of 9');
       await captureScreen('composer/photo-menu');
-      await findButton(page, 'Remove photo').click();
+      await pressButton(page, 'Remove photo');
       await page.getByText('8 / 9').waitFor();
 
       // Three photos and the thumbnail get through. The next three wait until they are aborted.
       let requestCount = 0;
       const abortCallbacks: (() => Promise<void>)[] = [];
-      await page.route(/\/media\?/, async (route) => {
+      await page.route(UPLOAD_PATTERN, async (route) => {
         if (++requestCount <= 4) await route.fallback();
         else abortCallbacks.push(() => route.abort());
       });
-      await findButton(page, /^Publish as/).click();
+      await pressButton(page, /^Publish as/);
       await findButton(page, 'Uploading photo 4 of 8').waitFor();
       await captureScreen('composer/uploading');
+      await page.route(UPLOAD_PATTERN, (route) => route.abort());
       await Promise.all(abortCallbacks.map((abortRequest) => abortRequest()));
       await findButton(page, 'Retry').waitFor();
       await captureScreen('composer/upload-failed', { isMainScreen: true });
 
       await openPath('/compose');
       await findField(page, 'Title').fill('Keys player looking for a soul band');
-      await findButton(page, 'Close').click();
+      await pressButton(page, 'Close');
       await page.getByRole('tab', { name: 'Feed' }).click();
       await findButton(page, 'Retry').waitFor();
       await captureScreen('composer/unsent-on-feed');
@@ -139,7 +137,7 @@ export default [
       await openPath('/compose?category=promotion');
       await findField(page, 'Title').fill('Counterfeit strings, half price');
       await refusePublishing(page, { code: 'BLOCKED_TERM', term: 'counterfeit' });
-      await findButton(page, /^Publish as/).click();
+      await pressButton(page, /^Publish as/);
       await page
         .getByText(/isn't allowed/)
         .first()
@@ -147,7 +145,7 @@ export default [
       await captureScreen('composer/blocked-term');
       await findField(page, 'Title').fill('Strings, half price');
       await refusePublishing(page, { code: 'RATE_LIMITED', retryAt: Date.now() + 3 * HOUR_MS });
-      await findButton(page, /^Publish as/).click();
+      await pressButton(page, /^Publish as/);
       await page.getByText(/Try again in 3 hours/).waitFor();
       await captureScreen('composer/rate-limited');
     },
@@ -162,7 +160,7 @@ export default [
       await openPath(`/compose?postId=${getSeedId('bassist-friday')}`);
       await findButton(page, 'Go back').waitFor();
       await captureScreen('composer/not-editable');
-      await page.route(/google\.firestore/, () => {});
+      await stallFirestore(page);
       await openPath(`/compose?postId=${getSeedId('nina-singer')}`);
       await page.getByRole('heading', { name: 'Edit post' }).waitFor();
       await captureScreen('composer/skeleton');

@@ -1,22 +1,18 @@
 import type { Page } from 'playwright-core';
+import {
+  abortFirestore,
+  chooseOption,
+  findButton,
+  scrollByDistance,
+  stallFirestore,
+  waitForCachedText,
+} from '../pageActions';
 import type { Scenario } from '../scenario';
-
-const FIRESTORE_PATTERN = /google\.firestore/;
-/** The query cache is saved within a second of a change. */
-const CACHE_SAVE_MS = 1500;
+import { storePostsBeyondReadBudget } from '../storePostsBeyondReadBudget';
 
 async function waitForPosts(page: Page): Promise<void> {
   await page.getByRole('button', { name: /\d km/ }).first().waitFor();
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-}
-
-async function selectChip(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
-async function scrollDown(page: Page, distance: number): Promise<void> {
-  await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, distance);
 }
 
 export default [
@@ -27,20 +23,20 @@ export default [
       await openPath('/feed');
       await waitForPosts(page);
       await captureScreen('feed/nearby', { isMainScreen: true });
-      await selectChip(page, 'For me');
+      await chooseOption(page, 'radio', 'For me');
       await waitForPosts(page);
       await captureScreen('feed/for-me');
-      await selectChip(page, 'Gigs');
+      await chooseOption(page, 'radio', 'Gigs');
       await page.getByText('Live at Porão 55').waitFor();
       await captureScreen('feed/agenda', { isMainScreen: true });
-      await selectChip(page, 'Promotions');
+      await chooseOption(page, 'radio', 'Promotions');
       await waitForPosts(page);
       await captureScreen('feed/category');
-      await selectChip(page, 'All');
+      await chooseOption(page, 'radio', 'All');
       await page.getByRole('tab', { name: 'Network', exact: true }).first().click();
       await waitForPosts(page);
       await captureScreen('feed/network');
-      await scrollDown(page, 900);
+      await scrollByDistance(page, 900);
       await captureScreen('feed/scrolled');
     },
   },
@@ -51,7 +47,7 @@ export default [
       await openPath('/feed');
       await page.getByText('No posts yet').waitFor();
       await captureScreen('feed/empty', { isMainScreen: true });
-      await selectChip(page, 'Gigs');
+      await chooseOption(page, 'radio', 'Gigs');
       await page.getByText('No gigs coming up').waitFor();
       await captureScreen('feed/empty-agenda');
       await page.getByRole('tab', { name: 'Network', exact: true }).first().click();
@@ -60,17 +56,31 @@ export default [
     },
   },
   {
+    name: 'feed/older-posts',
+    login: 'newcomer',
+    async run({ page, openPath, captureScreen }) {
+      const deletePosts = await storePostsBeyondReadBudget('clara_viana');
+      try {
+        await openPath('/feed');
+        await findButton(page, 'Load older posts').waitFor();
+        await captureScreen('feed/older-posts');
+      } finally {
+        await deletePosts();
+      }
+    },
+  },
+  {
     name: 'feed/offline',
     login: 'nina',
     async run({ page, openPath, captureScreen }) {
       await openPath('/feed');
       await waitForPosts(page);
-      await page.waitForTimeout(CACHE_SAVE_MS);
-      await page.route(FIRESTORE_PATTERN, () => undefined);
+      await waitForCachedText(page, 'commentCount');
+      await stallFirestore(page);
       await page.getByRole('tab', { name: 'Network', exact: true }).first().click();
       await captureScreen('feed/loading');
 
-      await page.route(FIRESTORE_PATTERN, (route) => route.abort());
+      await abortFirestore(page);
       await openPath('/feed');
       await page.getByText('Offline').waitFor();
       await captureScreen('feed/offline');
@@ -87,7 +97,7 @@ export default [
       await openPath('/feed');
       await waitForPosts(page);
       await captureScreen('feed/portuguese', { isMainScreen: true });
-      await selectChip(page, 'Shows');
+      await chooseOption(page, 'radio', 'Shows');
       await page.getByText('Live at Porão 55').waitFor();
       await captureScreen('feed/portuguese-agenda');
     },

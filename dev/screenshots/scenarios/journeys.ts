@@ -4,28 +4,17 @@ import type { Page } from 'playwright-core';
 import { createSeedApi } from '../../seed/seedApi';
 import { getSeedId } from '../../seed/seedId';
 import { collections } from '@functions/core/collections';
-import { TEST_PASSWORD } from '../../testLogins';
-import { fillField, pressButton, waitForText } from '../pageActions';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  sendMessage,
+  signUp,
+  waitForText,
+} from '../pageActions';
 import type { Scenario } from '../scenario';
 
 const FRIDAY_INDEX = 5;
-
-function chooseOption(
-  page: Page,
-  role: 'checkbox' | 'radio' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  return page.getByRole(role, { name, exact: true }).click();
-}
-
-async function signUp(page: Page): Promise<void> {
-  await pressButton(page, 'Create account');
-  await fillField(page, 'E-mail', `journey-${Date.now()}@earshot.test`);
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await pressButton(page, 'Create account');
-  await chooseOption(page, 'checkbox', /accept the terms/);
-  await pressButton(page, 'Continue');
-}
 
 async function fillProfile(page: Page, typeLabel: string, name: string): Promise<void> {
   await pressButton(page, typeLabel);
@@ -57,9 +46,8 @@ async function publishPost(page: Page): Promise<string> {
   return new URL(page.url()).pathname.replace('/post/', '');
 }
 
-async function sendMessage(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await pressButton(page, 'Send');
+async function deliverMessage(page: Page, text: string): Promise<void> {
+  await sendMessage(page, text);
   await waitForText(page, /· Sent$/);
 }
 
@@ -80,6 +68,7 @@ export default [
     name: 'journeys/drummer',
     async run({ page, openPath, captureScreen }) {
       await openPath('/');
+      await pressButton(page, 'Create account');
       await signUp(page);
       await fillProfile(page, 'Musician', 'Rafa Lima');
       await chooseOption(page, 'checkbox', 'Drums');
@@ -103,7 +92,7 @@ export default [
 
       await pressButton(page, 'Back');
       await pressButton(page, 'Message');
-      await sendMessage(
+      await deliverMessage(
         page,
         'Hi! I just moved here and I play jazz drums. Can I come on Tuesday?',
       );
@@ -114,6 +103,7 @@ export default [
     name: 'journeys/band',
     async run({ page, openPath, captureScreen }) {
       await openPath('/');
+      await pressButton(page, 'Create account');
       await signUp(page);
       await fillProfile(page, 'Band', 'Vento Sul');
       await pressButton(page, 'Create profile');
@@ -131,7 +121,7 @@ export default [
       await waitForText(page, 'free that day');
       await captureScreen('journeys/band-4-matches');
       await pressButton(page, 'Message Otávio Brandt');
-      await sendMessage(page, 'Can you play two sets with us on Friday?');
+      await deliverMessage(page, 'Can you play two sets with us on Friday?');
       await captureScreen('journeys/band-5-message');
 
       await pressButton(page, /^About this post/);
@@ -144,6 +134,7 @@ export default [
     name: 'journeys/owner',
     async run({ page, openPath, captureScreen }) {
       await openPath('/');
+      await pressButton(page, 'Create account');
       await signUp(page);
       await fillProfile(page, 'Bar or venue', 'Bar da Ladeira');
       await pressButton(page, 'Create profile');
@@ -175,13 +166,13 @@ export default [
       await waitForText(page, 'Yumi Takeda');
       await captureScreen('journeys/owner-5-chats', { isMainScreen: true });
       await pressButton(page, /^Yumi Takeda/);
-      await sendMessage(page, 'Yes, from two o’clock.');
+      await deliverMessage(page, 'Yes, from two o’clock.');
       await captureScreen('journeys/owner-6-studio-answer');
 
       await pressButton(page, 'Back');
       await pressButton(page, /^Switch to Bar da Ladeira/);
       await pressButton(page, /^Caetano Lisboa/);
-      await sendMessage(page, 'Of course. Come for the second set.');
+      await deliverMessage(page, 'Of course. Come for the second set.');
       await captureScreen('journeys/owner-7-bar-answer');
     },
   },

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { createCrowdedCity } from '../createCrowdedCity';
+import { abortFirestore } from '../pageActions';
 import type { Scenario } from '../scenario';
 
 /** Every map search starts by counting, and no other read of the Map tab uses this request. */
@@ -7,7 +8,7 @@ const COUNT_REQUEST_PATTERN = /runAggregationQuery/;
 /** The middle of the map between its controls, in the phone viewport. */
 const MAP_CENTER = { x: 195, y: 444 };
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
+function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -25,11 +26,11 @@ export default [
       await page.getByText(/\d nearby/).waitFor();
       await captureScreen('map/overview', { isMainScreen: true });
 
-      await clickButton(page, 'Filters');
+      await pressLastButton(page, 'Filters');
       await page.getByRole('checkbox', { name: 'Band', exact: true }).click();
       await page.getByRole('checkbox', { name: 'Advanced' }).click();
       await captureScreen('map/filters', { isMainScreen: true });
-      await clickButton(page, 'Apply');
+      await pressLastButton(page, 'Apply');
       await page.getByRole('button', { name: 'Apply' }).waitFor({ state: 'hidden' });
 
       await page.mouse.move(MAP_CENTER.x, MAP_CENTER.y);
@@ -45,8 +46,8 @@ export default [
       await openPath('/map');
       await page.getByText(/\d nearby/).waitFor();
       await captureScreen('map/no-permission');
-      await clickButton(page, 'Turn on');
-      await clickButton(page, 'Show as list');
+      await pressLastButton(page, 'Turn on');
+      await pressLastButton(page, 'Show as list');
       await page
         .getByText(/^\d km$/)
         .first()
@@ -59,9 +60,9 @@ export default [
       await page.getByRole('searchbox').fill('bom jesus');
       await page.getByText('No profile with that name').waitFor();
       await captureScreen('map/name-no-match');
-      await clickButton(page, 'Search cities instead');
+      await pressLastButton(page, 'Search cities instead');
       await captureScreen('map/cities');
-      await clickButton(page, 'Clear search');
+      await pressLastButton(page, 'Clear search');
       await captureScreen('map/cities-intro');
     },
   },
@@ -71,7 +72,7 @@ export default [
     async run({ page, openPath, captureScreen }) {
       await createCrowdedCity({ lat: 38.72, lng: -9.14 });
       await openPath('/map');
-      await clickButton(page, /^Search/);
+      await pressLastButton(page, /^Search/);
       await page.getByRole('tab', { name: 'Cities' }).click();
       await page.getByRole('searchbox').fill('lisboa portugal');
       await page
@@ -92,7 +93,7 @@ export default [
       await openPath('/map');
       await page.getByText('Nobody here yet').waitFor();
       await captureScreen('map/empty');
-      await clickButton(page, 'Show as list');
+      await pressLastButton(page, 'Show as list');
       await captureScreen('map/list-empty');
     },
   },
@@ -104,7 +105,7 @@ export default [
       await openPath('/map?location=granted');
       await page.getByText('Searching…').waitFor();
       await captureScreen('map/loading');
-      await clickButton(page, 'Show as list');
+      await pressLastButton(page, 'Show as list');
       await captureScreen('map/list-loading');
 
       await page.route(COUNT_REQUEST_PATTERN, (route) => route.abort());
@@ -112,7 +113,7 @@ export default [
       await page.getByRole('button', { name: 'Retry' }).waitFor();
       await captureScreen('map/error');
 
-      await page.route(/google\.firestore/, (route) => route.abort());
+      await abortFirestore(page);
       await openPath('/map?location=granted');
       await page.getByText('Offline').waitFor();
       await captureScreen('map/offline');
@@ -129,7 +130,7 @@ export default [
       await page.mouse.wheel(0, -300);
       await pressMarker(page, /^Orquestra Mambembe/);
       await captureScreen('map/long-text-pt', { isMainScreen: true });
-      await clickButton(page, 'Ver em lista');
+      await pressLastButton(page, 'Ver em lista');
       await captureScreen('map/list-long-text-pt', { isMainScreen: true });
     },
   },

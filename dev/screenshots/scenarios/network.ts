@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
+import { abortFirestore, stallFirestore, waitForCachedText } from '../pageActions';
 import type { Scenario } from '../scenario';
 
-const FIRESTORE_PATTERN = /google\.firestore/;
+const SEGMENTS = ['Connections', 'Received', 'Sent', 'Activity'];
 
 async function openSegment(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
@@ -14,7 +15,7 @@ export default [
     login: 'nina',
     async run({ page, openPath, captureScreen }) {
       await openPath('/network');
-      for (const segment of ['Connections', 'Received', 'Sent', 'Activity']) {
+      for (const segment of SEGMENTS) {
         await openSegment(page, segment);
         const isMainScreen = segment === 'Connections';
         await captureScreen(`network/${segment.toLowerCase()}`, { isMainScreen });
@@ -26,7 +27,7 @@ export default [
     login: 'newcomer',
     async run({ page, openPath, captureScreen }) {
       await openPath('/network');
-      for (const segment of ['Connections', 'Received']) {
+      for (const segment of SEGMENTS) {
         await openSegment(page, segment);
         await captureScreen(`network/empty-${segment.toLowerCase()}`);
       }
@@ -38,11 +39,12 @@ export default [
     async run({ page, openPath, captureScreen }) {
       await openPath('/network');
       await openSegment(page, 'Connections');
-      await page.route(FIRESTORE_PATTERN, () => undefined);
+      await stallFirestore(page);
       await page.getByRole('tab', { name: 'Activity' }).click();
       await captureScreen('network/loading');
+      await waitForCachedText(page, 'Nina Costa');
 
-      await page.route(FIRESTORE_PATTERN, (route) => route.abort());
+      await abortFirestore(page);
       await openPath('/network');
       await page.getByText('Offline').waitFor();
       await page.getByRole('button', { name: 'Retry' }).waitFor();

@@ -1,5 +1,5 @@
 import { getSeedId } from '../../seed/seedId';
-import { pressButton, waitForText } from '../pageActions';
+import { pressButton, scrollByDistance, stallFirestore, waitForText } from '../pageActions';
 import type { Scenario } from '../scenario';
 
 const ROW_PATTERN = /sent you a message|posted near you|enviou uma mensagem/;
@@ -12,10 +12,9 @@ export default [
       await openPath('/notifications?alerts=granted');
       await waitForText(page, ROW_PATTERN);
       await captureScreen('notifications/list', { isMainScreen: true });
-      await page.mouse.move(200, 500);
-      await page.mouse.wheel(0, 1100);
+      await scrollByDistance(page, 1100);
       await captureScreen('notifications/older');
-      await page.mouse.wheel(0, -5000);
+      await scrollByDistance(page, -5000);
       await page.context().setOffline(true);
       await waitForText(page, 'Offline');
       await captureScreen('notifications/offline');
@@ -58,8 +57,7 @@ export default [
     async run({ page, openPath, captureScreen }) {
       await openPath('/chats?alerts=granted');
       await waitForText(page, 'No chats yet');
-      // A route without a response leaves each request pending.
-      await page.route(/google\.firestore/, () => {});
+      await stallFirestore(page);
       await pressButton(page, 'Notifications');
       await captureScreen('notifications/skeleton');
       await page.context().setOffline(true);

@@ -1,15 +1,13 @@
 import type { Page } from 'playwright-core';
-import { TEST_PASSWORD } from '../../testLogins';
-import { fillField, pressButton, scrollToText, waitForText } from '../pageActions';
+import {
+  fillField,
+  interceptCallable,
+  pressButton,
+  scrollToText,
+  signUp,
+  waitForText,
+} from '../pageActions';
 import type { Scenario } from '../scenario';
-
-async function signUp(page: Page): Promise<void> {
-  await fillField(page, 'E-mail', `rita-${Date.now()}@earshot.test`);
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await pressButton(page, 'Create account');
-  await page.getByRole('checkbox').click();
-  await pressButton(page, 'Continue');
-}
 
 async function addPhoto(page: Page): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
@@ -69,6 +67,18 @@ export default [
         await pressButton(page, 'Use my location');
         await captureScreen(`profile-form/gps-${mode}`);
       }
+    },
+  },
+  {
+    name: 'profile-form/handle-checking',
+    login: 'bob',
+    async run({ page, openPath, captureScreen }) {
+      await interceptCallable(page, 'checkHandle');
+      await openPath('/profile/new');
+      await pressButton(page, 'Band');
+      await fillField(page, 'Handle', 'bob_trio');
+      await waitForText(page, 'Checking');
+      await captureScreen('profile-form/handle-checking');
     },
   },
   {

@@ -1,18 +1,26 @@
 import type { Page } from 'playwright-core';
 import { getSeedId } from '../../seed/seedId';
-import { pressButton, scrollToText, waitForText } from '../pageActions';
+import {
+  abortFirestore,
+  chooseOption,
+  pressButton,
+  scrollToText,
+  stallFirestore,
+  waitForText,
+} from '../pageActions';
 import type { Scenario } from '../scenario';
 
-const FIRESTORE_PATTERN = /google\.firestore/;
 const LOADED_POSTS_PATTERN = /^\d+ posts?$|^No active posts/;
 const LONG_PRESS_MS = 900;
+const OTHER_SEGMENTS = ['Expired', 'Drafts', 'Interested'];
 
 function getProfilePath(handle: string): string {
   return `/profile/${getSeedId(handle)}`;
 }
 
-function pressTab(page: Page, name: string, delay = 0): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).click({ delay });
+async function openSegment(page: Page, name: string): Promise<void> {
+  await chooseOption(page, 'tab', name);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
 }
 
 export default [
@@ -26,6 +34,9 @@ export default [
         'request-sent': 'garoa_azul',
         'own-school': 'compasso',
         studio: 'estudio_aurora',
+        luthier: 'oficina_do_tom',
+        shop: 'loja_aurora',
+        venue: 'bar_do_beco',
         band: 'mare_alta',
       })) {
         await openPath(getProfilePath(handle));
@@ -48,19 +59,18 @@ export default [
       await openPath('/me');
       await waitForText(page, 'Piano lessons');
       await captureScreen('profiles/me', { isMainScreen: true });
-      for (const segment of ['Expired', 'Drafts', 'Interested']) {
-        await pressTab(page, segment);
-        await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
+      for (const segment of OTHER_SEGMENTS) {
+        await openSegment(page, segment);
         await captureScreen(`profiles/me-${segment.toLowerCase()}`);
       }
-      await pressTab(page, 'Me', LONG_PRESS_MS);
+      await page.getByRole('tab', { name: 'Me', exact: true }).click({ delay: LONG_PRESS_MS });
       await captureScreen('profiles/switcher');
 
-      await page.route(FIRESTORE_PATTERN, () => undefined);
+      await stallFirestore(page);
       await openPath(getProfilePath('mare_alta'));
       await page.getByRole('button', { name: 'Back' }).waitFor();
       await captureScreen('profiles/loading');
-      await page.route(FIRESTORE_PATTERN, (route) => route.abort());
+      await abortFirestore(page);
       await openPath(getProfilePath('mare_alta'));
       await waitForText(page, 'Retry');
       await captureScreen('profiles/error');
@@ -76,6 +86,10 @@ export default [
       await openPath('/me');
       await waitForText(page, 'No active posts');
       await captureScreen('profiles/me-empty');
+      for (const segment of OTHER_SEGMENTS) {
+        await openSegment(page, segment);
+        await captureScreen(`profiles/me-empty-${segment.toLowerCase()}`);
+      }
     },
   },
   {

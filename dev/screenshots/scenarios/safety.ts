@@ -1,5 +1,5 @@
 import { getSeedId } from '../../seed/seedId';
-import { fillField, pressButton, waitForText } from '../pageActions';
+import { fillField, pressButton, stallFirestore, waitForText } from '../pageActions';
 import type { Scenario } from '../scenario';
 
 const REPORT_PATH = `/report?type=post&id=${getSeedId('reported-post')}`;
@@ -100,8 +100,7 @@ export default [
     async run({ page, openPath, captureScreen }) {
       await openPath('/settings');
       await waitForText(page, 'Moderation');
-      // A route without a response leaves each request pending.
-      await page.route(/google\.firestore/, () => {});
+      await stallFirestore(page);
       await pressButton(page, /^Moderation/);
       await captureScreen('safety/queue-skeleton');
       await page.context().setOffline(true);

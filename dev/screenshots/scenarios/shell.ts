@@ -1,6 +1,5 @@
+import { abortFirestore, QUERY_CACHE_KEY, waitForCachedText } from '../pageActions';
 import type { Scenario } from '../scenario';
-
-const QUERY_CACHE_KEY = 'earshot:queryCache';
 
 export default [
   {
@@ -25,7 +24,7 @@ export default [
     name: 'shell/start-failed',
     login: 'nina',
     async run({ page, openPath, captureScreen }) {
-      await page.route(/google\.firestore/, (route) => route.abort());
+      await abortFirestore(page);
       await openPath('/');
       await page.getByRole('button', { name: 'Retry' }).waitFor();
       await captureScreen('shell/start-failed');
@@ -37,10 +36,7 @@ export default [
     expectedErrorPattern: /TypeError: .*split/,
     async run({ page, openPath, captureScreen }) {
       await openPath('/me');
-      await page.waitForFunction(
-        (key) => sessionStorage[key]?.includes('"Nina Costa"'),
-        QUERY_CACHE_KEY,
-      );
+      await waitForCachedText(page, '"Nina Costa"');
       // A cached profile whose name is null makes the next start throw while it renders.
       await page.addInitScript((key) => {
         sessionStorage[key] = sessionStorage[key].replaceAll('"Nina Costa"', 'null');
