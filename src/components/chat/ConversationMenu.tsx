@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ProfileSummary } from '@domain/profile';
 import ActionMenuButton from '@/components/ui/ActionMenuButton';
 import type { MenuAction } from '@/components/ui/ActionMenuSheet';
+import { useChatName } from '@/hooks/chat/useChatName';
 import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
-import { useChatName } from './useChatName';
 
 type Props = { profileId: string; profile: ProfileSummary | null | undefined };
 

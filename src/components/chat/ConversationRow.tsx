@@ -10,13 +10,13 @@ import AppText from '@/components/ui/AppText';
 import CountBadge from '@/components/ui/CountBadge';
 import TruncatedText from '@/components/ui/TruncatedText';
 import { useActiveProfile } from '@/contexts/SessionContext';
-import { useChatProfile } from '@/hooks/chat/useChatProfile';
+import { useChatName } from '@/hooks/chat/useChatName';
 import { useOutboxState } from '@/hooks/chat/useOutbox';
+import { usePersistedProfileSummary } from '@/hooks/profiles/usePersistedProfileSummary';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import ChatAvatar from './ChatAvatar';
-import { useChatName } from './useChatName';
 
 type Props = { conversation: Conversation; unreadCount: number };
 
@@ -25,7 +25,7 @@ export default function ConversationRow({ conversation, unreadCount }: Props): R
   const isLargeText = useIsLargeText();
   const profileId = useActiveProfile().id;
   const otherProfileId = getOtherProfileId(conversation, profileId);
-  const otherProfile = useChatProfile(otherProfileId);
+  const otherProfile = usePersistedProfileSummary(otherProfileId);
   const name = useChatName(otherProfile);
   const timeText = useFormatters().formatListTime(conversation.lastMessageAt);
   const { hasFailed } = useOutboxState(otherProfileId);

@@ -7,10 +7,10 @@ import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppPressable from '@/components/ui/AppPressable';
 import AppText from '@/components/ui/AppText';
 import { useActiveProfile } from '@/contexts/SessionContext';
+import { useChatName } from '@/hooks/chat/useChatName';
 import { spacing } from '@/theme/spacing';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import ChatAvatar from './ChatAvatar';
-import { useChatName } from './useChatName';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 

@@ -7,9 +7,10 @@ import Banner from '@/components/ui/Banner';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useMessages, useOriginPostId } from '@/hooks/chat/chatQueries';
-import { useChatProfile } from '@/hooks/chat/useChatProfile';
 import { useMarkConversationRead } from '@/hooks/chat/useMarkConversationRead';
+import { useMessageAnnouncement } from '@/hooks/chat/useMessageAnnouncement';
 import { useOutbox } from '@/hooks/chat/useOutbox';
+import { usePersistedProfileSummary } from '@/hooks/profiles/usePersistedProfileSummary';
 import ConversationMenu from './ConversationMenu';
 import ConversationTitle from './ConversationTitle';
 import MessageComposer from './MessageComposer';
@@ -19,14 +20,13 @@ import MessageMenu from './MessageMenu';
 import { buildMessageRows } from './messageRows';
 import OriginPostCard from './OriginPostCard';
 import UnavailableConversation from './UnavailableConversation';
-import { useMessageAnnouncement } from './useMessageAnnouncement';
 
 type Props = { otherProfileId: string; linkedPostId: string | null };
 
 export default function ConversationView({ otherProfileId, linkedPostId }: Props): ReactElement {
   const { t } = useTranslation();
   const profileId = useActiveProfile().id;
-  const otherProfile = useChatProfile(otherProfileId);
+  const otherProfile = usePersistedProfileSummary(otherProfileId);
   const originPostId = useOriginPostId(otherProfileId, linkedPostId);
   const messages = useMessages(otherProfileId);
   const outbox = useOutbox(otherProfileId, messages.items);

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Profile } from '@domain/profile';
 import ProfileRowsSkeleton from '@/components/skeletons/ProfileRowsSkeleton';
 import ErrorView from '@/components/ui/ErrorView';
+import { useResultScrollProps } from '@/hooks/map/useResultScrollProps';
 import { useOpenProfile } from '@/hooks/profiles/useOpenProfile';
 import ProfileResultRow from './ProfileResultRow';
-import { useResultScrollProps } from './useResultScrollProps';
 
 type Props = {
   profiles: Profile[];

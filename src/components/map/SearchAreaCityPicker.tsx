@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { City } from '@domain/city';
+import CitySearchResults from '@/components/location/CitySearchResults';
 import EmptyView from '@/components/ui/EmptyView';
 import { useSearchArea } from '@/contexts/SearchAreaContext';
-import CitySearchResults from './CitySearchResults';
-import { useResultScrollProps } from './useResultScrollProps';
+import { useResultScrollProps } from '@/hooks/map/useResultScrollProps';
 
 /** Moves the search area to the chosen city and returns to the map. */
 export default function SearchAreaCityPicker({ query }: { query: string }): ReactElement {

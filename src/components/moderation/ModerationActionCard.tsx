@@ -14,7 +14,7 @@ import Tag from '@/components/ui/Tag';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { useUndoDecision } from '@/hooks/moderation/moderationMutations';
 import { useReport } from '@/hooks/moderation/moderationQueries';
-import { useUnfilteredProfile } from '@/hooks/safety/useUnfilteredProfile';
+import { useUnfilteredProfile } from '@/hooks/profiles/useUnfilteredProfile';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/spacing';

@@ -12,7 +12,6 @@ import Avatar from '@/components/ui/Avatar';
 import Card from '@/components/ui/Card';
 import { showToast } from '@/components/ui/toast';
 import TruncatedText from '@/components/ui/TruncatedText';
-import { useChatProfile } from '@/hooks/chat/useChatProfile';
 import {
   describeNotification,
   getNotificationPath,
@@ -21,6 +20,7 @@ import {
   useMarkNotificationRead,
   useNotificationTarget,
 } from '@/hooks/notifications/notificationQueries';
+import { usePersistedProfileSummary } from '@/hooks/profiles/usePersistedProfileSummary';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
@@ -33,7 +33,7 @@ export default function NotificationRow({ notification }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatRelativeAge } = useFormatters();
-  const actor = useChatProfile(notification.actorProfileId);
+  const actor = usePersistedProfileSummary(notification.actorProfileId);
   const target = useNotificationTarget(notification);
   const markNotificationRead = useMarkNotificationRead();
 

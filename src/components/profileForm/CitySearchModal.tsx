@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import type { City } from '@domain/city';
-import CitySearchResults from '@/components/map/CitySearchResults';
+import CitySearchResults from '@/components/location/CitySearchResults';
 import EmptyView from '@/components/ui/EmptyView';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import SearchField from '@/components/ui/SearchField';

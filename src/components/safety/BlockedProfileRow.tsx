@@ -6,8 +6,8 @@ import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
+import { useUnfilteredProfile } from '@/hooks/profiles/useUnfilteredProfile';
 import { useChangeBlock } from '@/hooks/safety/blockMutations';
-import { useUnfilteredProfile } from '@/hooks/safety/useUnfilteredProfile';
 import { useConfirmation } from '@/hooks/useConfirmation';
 
 export default function BlockedProfileRow({ profileId }: { profileId: string }): ReactElement {

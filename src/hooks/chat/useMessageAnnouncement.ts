@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MessageRowData } from '@/components/chat/messageRows';
 import { useAnnouncement } from '@/components/ui/accessibility';
-import type { MessageRowData } from './messageRows';
 
 /** Speaks a message that arrives in the open conversation, and the status of one that is sent. */
 export function useMessageAnnouncement(lastRow: MessageRowData | undefined): void {

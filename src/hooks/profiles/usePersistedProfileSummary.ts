@@ -1,22 +1,22 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { summarizeProfile, type ProfileSummary } from '@domain/profile';
-import { useProfile } from '@/hooks/profiles/profileQueries';
 import { PERSISTED_QUERY_OPTIONS } from '@/hooks/queries/queryPersistence';
+import { useProfile } from './profileQueries';
 
 type SummariesById = Record<string, ProfileSummary | null>;
 
-const CHAT_PROFILES_KEY = ['chatProfiles'];
+const PROFILE_SUMMARIES_KEY = ['chatProfiles'];
 
 /**
- * The other party of a chat: null when deleted, undefined while unknown. Profile look-ups are not
- * persisted, so this keeps the last known name and avatar for the next start and for offline use.
+ * Null for a deleted profile, undefined while unknown. `useProfile` is not persisted, so this stores
+ * the last known name and avatar for the chats and notifications that show offline.
  */
-export function useChatProfile(profileId: string): ProfileSummary | null | undefined {
+export function usePersistedProfileSummary(profileId: string): ProfileSummary | null | undefined {
   const queryClient = useQueryClient();
   const profile = useProfile(profileId).data;
   const { data: persistedSummary } = useQuery({
-    queryKey: CHAT_PROFILES_KEY,
+    queryKey: PROFILE_SUMMARIES_KEY,
     queryFn: skipToken,
     select: (summaries: SummariesById) => summaries[profileId],
     ...PERSISTED_QUERY_OPTIONS,
@@ -24,7 +24,7 @@ export function useChatProfile(profileId: string): ProfileSummary | null | undef
 
   useEffect(() => {
     if (profile === undefined) return;
-    queryClient.setQueryData<SummariesById>(CHAT_PROFILES_KEY, (summaries) => ({
+    queryClient.setQueryData<SummariesById>(PROFILE_SUMMARIES_KEY, (summaries) => ({
       ...summaries,
       [profileId]: profile && summarizeProfile(profile),
     }));
