@@ -1,12 +1,16 @@
 // Access without the rules, for what no user can do or see. firebase-admin does not load in the
 // React Native test environment, so this is the REST client with the emulator's admin token.
 import {
+  collection,
   connectFirestoreEmulator,
   doc,
   getDoc,
+  getDocs,
   getFirestore,
+  query,
   setLogLevel,
   updateDoc,
+  where,
 } from 'firebase/firestore/lite';
 import { createDevFirebaseApp } from '@dev/emulatorServices';
 import { emulatorAddress } from '@test/support/emulator';
@@ -22,6 +26,13 @@ connectFirestoreEmulator(adminFirestore, emulatorAddress.host, emulatorAddress.p
 
 export async function readStoredDocument(path) {
   return (await getDoc(doc(adminFirestore, path))).data();
+}
+
+export async function fetchStoredDocuments(collectionName, field, value) {
+  const { docs } = await getDocs(
+    query(collection(adminFirestore, collectionName), where(field, '==', value)),
+  );
+  return docs.map((snapshot) => snapshot.data());
 }
 
 /** A Date value is stored as a Timestamp. */

@@ -1,9 +1,8 @@
 import { renderApp } from './renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { collection, getDocs, query, where } from 'firebase/firestore/lite';
 import { createTestProfile } from '@test/support/accounts';
-import { adminFirestore } from './adminFirestore';
+import { fetchStoredDocuments } from './adminFirestore';
 import { device } from './device';
 import { fillField, pressControl } from './interactions';
 
@@ -27,18 +26,13 @@ export async function addTestPhotos(photos) {
   await screen.findByRole('button', { name: /^(Publish|Save) as/, disabled: false });
 }
 
-async function fetchStoredDocuments(collectionName, filter) {
-  const { docs } = await getDocs(query(collection(adminFirestore, collectionName), filter));
-  return docs.map((snapshot) => snapshot.data());
-}
-
 export function fetchStoredPosts(author) {
-  return fetchStoredDocuments('posts', where('profileId', '==', author.id));
+  return fetchStoredDocuments('posts', 'profileId', author.id);
 }
 
 /** The files that the `media` function holds for the author's account. */
 export function fetchStoredUploads(author) {
-  return fetchStoredDocuments('media', where('accountId', '==', author.account.uid));
+  return fetchStoredDocuments('media', 'accountId', author.account.uid);
 }
 
 /** Presses the button, waits for the composer to close, and returns the author's stored post. */

@@ -1,9 +1,9 @@
-import { collection, getDocs, query, where } from 'firebase/firestore/lite';
 import { DEV_PROJECT_ID } from '@dev/emulatorConfig';
+import { DAY_MS } from '@domain/time';
 import { createTestProfile } from '@test/support/accounts';
 import { createTestId } from '@test/support/builders';
 import { AUTH_URL, postJson } from '@test/support/emulator';
-import { adminFirestore, updateStoredDocument } from './adminFirestore';
+import { fetchStoredDocuments, updateStoredDocument } from './adminFirestore';
 
 const QUEUE_TIME_ORIGIN_MS = Date.UTC(2060, 0);
 
@@ -23,9 +23,8 @@ export async function createModeratorProfile() {
   return moderator;
 }
 
-export async function fetchStoredReports(target) {
-  const reports = query(collection(adminFirestore, 'reports'), where('targetId', '==', target.id));
-  return (await getDocs(reports)).docs.map((snapshot) => snapshot.data());
+export function fetchStoredReports(target) {
+  return fetchStoredDocuments('reports', 'targetId', target.id);
 }
 
 /**
@@ -45,7 +44,10 @@ export async function enqueueTestReport(reporter, type, target, fields = {}) {
   return report;
 }
 
-export function decideTestReport(moderator, { id: reportId }, decision) {
+/** Postdates the action, so that other tests' actions leave it on the history's first page. */
+export async function decideTestReport(moderator, { id: reportId }, decision) {
   const actionId = createTestId();
-  return moderator.api.resolveReport({ profileId: moderator.id, actionId, reportId, decision });
+  await moderator.api.resolveReport({ profileId: moderator.id, actionId, reportId, decision });
+  const createdAt = new Date(Date.now() + DAY_MS);
+  await updateStoredDocument(`moderationActions/${actionId}`, { createdAt });
 }

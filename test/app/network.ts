@@ -34,3 +34,14 @@ export function setNetworkConnected(isConnected) {
 export function dropNextRequest(pattern, stage) {
   pendingFault = { pattern, stage };
 }
+
+/** Delays the next call of `api[callableName]` until the returned function is called. */
+export function deferNextCall(api, callableName) {
+  const sendRequest = api[callableName];
+  let resumeCall;
+  const resumption = new Promise((resolve) => (resumeCall = resolve));
+  jest
+    .spyOn(api, callableName)
+    .mockImplementationOnce((input) => resumption.then(() => sendRequest(input)));
+  return resumeCall;
+}

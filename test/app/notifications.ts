@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { doc, writeBatch } from 'firebase/firestore/lite';
 import { HOUR_MS } from '@domain/time';
 import { createTestId } from '@test/support/builders';
-import { adminFirestore } from './adminFirestore';
+import { adminFirestore, fetchStoredDocuments } from './adminFirestore';
 import { device } from './device';
 
 /** A connection request's notification, as a push carries it. */
@@ -53,4 +53,11 @@ export function findLocalAlert(expected) {
 export function pressLocalAlert(notification) {
   const event = { type: EventType.PRESS, detail: { notification } };
   act(() => void device.alerts.eventHandlers.foreground(event));
+}
+
+export function waitForRegisteredDevices(deviceToken, expected) {
+  return waitFor(async () => {
+    const devices = await fetchStoredDocuments('pushDevices', 'deviceToken', deviceToken);
+    expect(devices).toMatchObject(expected);
+  });
 }

@@ -25,8 +25,6 @@ export async function postJson(url, body, token) {
     method: 'POST',
     headers: {
       'Content-Type': 'application/json',
-      // The emulator can close a pooled socket while Jest transforms a file, which causes EPIPE.
-      Connection: 'close',
       ...(token && { Authorization: `Bearer ${token}` }),
     },
     body: JSON.stringify(body),

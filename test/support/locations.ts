@@ -1,8 +1,9 @@
 import { DOCUMENTS_PATH, FIRESTORE_URL, postJson } from './emulator';
 
-// Areas are at least 300 km apart, three times the largest radius, and north of the demo data.
+// Rows start north of the demo data and are 330 km apart. Columns are over 200 km apart, twice the
+// largest radius, in the first 20 rows. Areas repeat after the last row.
 const ROW_COUNT = 25;
-const COLUMN_COUNT = 72;
+const COLUMN_COUNT = 144;
 const KM_PER_LATITUDE_DEGREE = 111.195;
 
 /** A point that no other test uses, so tests share one database and run in parallel. */
@@ -18,7 +19,7 @@ export async function allocateTestArea() {
   );
   const index = Number(writeResults[0].transformResults[0].integerValue);
   const row = Math.floor(index / COLUMN_COUNT) % ROW_COUNT;
-  return { lat: -15.37 + row * 3, lng: -177.21 + (index % COLUMN_COUNT) * 5 };
+  return { lat: -15.37 + row * 3, lng: -178.71 + (index % COLUMN_COUNT) * 2.5 };
 }
 
 export function moveNorth({ lat, lng }, distanceKm) {

@@ -53,7 +53,7 @@ describe('formatEventDate', () => {
 
   it.each([
     ['America/Sao_Paulo', 'sex., 15 de jan. · 21:00'],
-    ['Asia/Dhaka', 'sáb., 16 de jan. · 6:00'],
+    ['Australia/Brisbane', 'sáb., 16 de jan. · 10:00'],
   ])('uses the day and the time of %s', (timeZone, expected) => {
     expect(createFormatters('pt-BR').formatEventDate(eventAt, timeZone)).toBe(expected);
   });

@@ -24,13 +24,16 @@ beforeEach(async () => {
   comment = await addTestComment(commenter, post, 'First thread');
 });
 
-it('stores a visible comment and counts it on the post', async () => {
+it('stores a visible comment', async () => {
   expect(await fetchComment(comment)).toMatchObject({
     profileId: commenter.id,
     parentId: null,
     text: 'First thread',
     status: 'visible',
   });
+});
+
+it('counts the comment on the post', async () => {
   expect(await fetchPost(post)).toMatchObject({ commentCount: 1 });
 });
 

@@ -94,20 +94,20 @@ describe('resumeStalledJobs', () => {
 });
 
 describe('createErasureJob', () => {
-  const finishedStep = async () => false;
-  const erase = createErasureJob({
-    first: finishedStep,
+  const finishStep = async () => false;
+  const runErasureStep = createErasureJob({
+    first: finishStep,
     paged: async () => true,
-    last: finishedStep,
+    last: finishStep,
   });
 
   it.each([
-    ['moves on after a finished step', null, { isDone: false, cursor: 'paged' }],
+    ['advances after a finished step', null, { isDone: false, cursor: 'paged' }],
     ['repeats a step that has more pages', 'paged', { isDone: false, cursor: 'paged' }],
     ['is done after the last step', 'last', { isDone: true }],
     ['restarts at a cursor that names no step', 'renamed', { isDone: false, cursor: 'paged' }],
   ])('%s', async (_behaviour, cursor, expectedProgress) => {
-    expect(await erase({ targetId: 'target', cursor }, createDevContext())).toEqual(
+    expect(await runErasureStep({ targetId: 'target', cursor }, createDevContext())).toEqual(
       expectedProgress,
     );
   });

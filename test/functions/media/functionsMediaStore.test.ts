@@ -27,6 +27,8 @@ it('uploads 10 MB and serves the same bytes', async () => {
 
   const servedBytes = Buffer.from(await (await fetch(url)).arrayBuffer());
   expect(servedBytes.equals(bytes)).toBe(true);
+  // The account erasure tests download the whole database.
+  await mediaStore.remove(url);
 });
 
 it('rejects one byte more with PHOTO_TOO_LARGE', async () => {

@@ -104,7 +104,7 @@ describe('POST', () => {
     expect(await postPhoto(account)).toEqual({ status: 403, code: 'ACCOUNT_SUSPENDED' });
   });
 
-  it('refuses an upload above the daily ceiling, with the time to retry', async () => {
+  it('refuses an upload above the daily limit, with the time to retry', async () => {
     await exhaustQuota('upload', MAX_UPLOADS_PER_DAY);
 
     expect(await postPhoto(account)).toEqual({
@@ -117,7 +117,7 @@ describe('POST', () => {
   it.each([
     [MAX_CHUNK_BYTES, 200],
     [MAX_CHUNK_BYTES + 1, 429],
-  ])('at the ceiling for large files, answers %d bytes with %d', async (byteCount, status) => {
+  ])('at the limit for large files, answers %d bytes with %d', async (byteCount, status) => {
     await exhaustQuota('multiChunkUpload', MAX_MULTI_CHUNK_UPLOADS_PER_DAY);
 
     expect(await postPhoto(account, { bytes: buildJpegBytes(byteCount) })).toMatchObject({

@@ -179,7 +179,7 @@ describe('getWhatsAppNumber', () => {
     await expect(result).rejects.toMatchObject({ code: 'WHATSAPP_NOT_OFFERED' });
   });
 
-  it('rejects look-ups beyond the daily ceiling', async () => {
+  it('rejects lookups beyond the daily limit', async () => {
     const caller = bindToTime(reader, Date.now());
     const { maxCount } = PROFILE_RATE_LIMITS.whatsAppLookup;
     await repeatSequentially(maxCount, () => requestNumber(caller, post));

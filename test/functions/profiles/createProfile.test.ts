@@ -1,3 +1,4 @@
+import { createInProcessApi } from '@dev/functions/inProcessApi';
 import { calculateDistanceKm } from '@domain/geo/distance';
 import { encodeGeohash } from '@domain/geo/geohash';
 import { collections, getPrivateDetailsReference } from '@functions/core/collections';
@@ -8,6 +9,7 @@ import { allocateTestArea } from '@test/support/locations';
 describe('profile limit', () => {
   it('creates exactly five of seven concurrent profiles', async () => {
     const account = await createTestAccount();
+    account.api = createInProcessApi(account);
 
     const results = await Promise.allSettled(
       Array.from({ length: 7 }, () => createTestProfile({ account })),

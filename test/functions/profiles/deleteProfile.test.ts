@@ -11,6 +11,7 @@ import {
   sendTestMessage,
 } from '@test/support/actions';
 import { buildProfileValues } from '@test/support/builders';
+import { fetchDocument } from '@test/support/storedState';
 import { isolateJobQueue } from '../jobs/isolatedJobQueue';
 import { fetchPhotoStatus, postPhoto } from '../media/mediaClient';
 
@@ -31,13 +32,11 @@ async function deleteAndErase({ id }) {
   await queue.runAllJobs();
 }
 
-const readData = async (collection, id) => (await collection.doc(id).get()).data();
-
 describe('the account', () => {
   it('has no profile and no active profile after its last is deleted', async () => {
     await deleteAndErase(profile);
 
-    expect(await readData(collections.accounts, account.uid)).toMatchObject({
+    expect(await fetchDocument(collections.accounts, account.uid)).toMatchObject({
       profileIds: [],
       activeProfileId: null,
     });
@@ -46,7 +45,7 @@ describe('the account', () => {
   it('activates a remaining profile', async () => {
     await deleteAndErase(await createTestProfile({ account }));
 
-    expect(await readData(collections.accounts, account.uid)).toMatchObject({
+    expect(await fetchDocument(collections.accounts, account.uid)).toMatchObject({
       profileIds: [profile.id],
       activeProfileId: profile.id,
     });
@@ -126,7 +125,7 @@ describe('for another profile', () => {
     post = await publishTestPost(other);
   });
 
-  it("takes its comments and interest out of a post's counts", async () => {
+  it("subtracts its comments and interest from a post's counts", async () => {
     const comment = await addTestComment(profile, post);
     await addTestComment(profile, post, 'One more thing', comment.id);
     await addTestComment(other, post, 'Thanks', comment.id);
@@ -134,7 +133,7 @@ describe('for another profile', () => {
 
     await deleteAndErase(profile);
 
-    expect(await readData(collections.posts, post.id)).toMatchObject({
+    expect(await fetchDocument(collections.posts, post.id)).toMatchObject({
       commentCount: 1,
       interestCount: 0,
     });
@@ -146,7 +145,7 @@ describe('for another profile', () => {
 
     await deleteAndErase(profile);
 
-    expect(await readData(collections.comments, comment.id)).toMatchObject({
+    expect(await fetchDocument(collections.comments, comment.id)).toMatchObject({
       text: `@…, meet @${other.handle}. Ok, @…?`,
       mentions: [other.id],
       mentionHandles: [other.handle],
@@ -158,7 +157,7 @@ describe('for another profile', () => {
 
     await deleteAndErase(profile);
 
-    expect(await readData(collections.networks, other.id)).toEqual(EMPTY_NETWORK);
+    expect(await fetchDocument(collections.networks, other.id)).toEqual(EMPTY_NETWORK);
   });
 
   it('removes the notifications that it sent and received', async () => {
@@ -178,7 +177,7 @@ describe('for another profile', () => {
 
     await deleteAndErase(profile);
 
-    expect(await readData(getMessageCollection(conversationId), id)).toMatchObject({
+    expect(await fetchDocument(getMessageCollection(conversationId), id)).toMatchObject({
       text: 'See you at eight',
     });
   });

@@ -28,12 +28,18 @@ function updateFields(overrides) {
 const fetchProfileSnapshot = () => collections.profiles.doc(profile.id).get();
 
 describe('updateProfile', () => {
-  it('stores the new fields and keeps createdAt', async () => {
-    await updateFields({ name: 'Bia Lima', genres: ['jazz'] });
+  it('stores the new fields', async () => {
+    const fields = { name: 'Bia Lima', genres: ['jazz'] };
 
-    const stored = (await fetchProfileSnapshot()).data();
-    expect(stored).toMatchObject({ name: 'Bia Lima', genres: ['jazz'] });
-    expect(stored.createdAt.toMillis()).toBe(profile.createdAt);
+    await updateFields(fields);
+
+    expect((await fetchProfileSnapshot()).data()).toMatchObject(fields);
+  });
+
+  it('keeps createdAt', async () => {
+    await updateFields({ name: 'Bia Lima' });
+
+    expect((await fetchProfileSnapshot()).get('createdAt').toMillis()).toBe(profile.createdAt);
   });
 
   it("drops a musician's fields when the type becomes a business", async () => {

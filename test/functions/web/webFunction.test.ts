@@ -54,7 +54,7 @@ describe('the sign-in page', () => {
     });
   });
 
-  it('explains a link that was cut short', async () => {
+  it('explains a truncated link', async () => {
     const page = await fetchPage(path.slice(0, -2));
 
     expect(page).toMatchObject({ status: 400, html: expect.stringContaining('is incomplete') });

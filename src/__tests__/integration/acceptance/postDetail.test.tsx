@@ -1,7 +1,8 @@
 import { renderApp } from '@test/app/renderApp';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@domain/time';
 import { updateStoredDocument } from '@test/app/adminFirestore';
+import { pullToRefresh } from '@test/app/feed';
 import { createPostFixture, renderPost } from '@test/app/postDetail';
 
 /** Leaves the status 'active', as it is until the expiry job runs. */
@@ -27,7 +28,7 @@ describe('acceptance 7: a post whose expiresAt is in the past', () => {
     await screen.findByText(post.title);
     await moveExpiryToPast(post);
 
-    act(() => screen.getByTestId('list').props.refreshControl.props.onRefresh());
+    pullToRefresh();
 
     await waitFor(() => expect(screen.queryByText(post.title)).not.toBeOnTheScreen());
   });

@@ -75,7 +75,7 @@ describe('the list', () => {
     expect(await screen.findByText('Note 1')).toBeOnTheScreen();
   });
 
-  it('draws names, previews and counts in the first frame of an offline start', async () => {
+  it('renders names, previews and counts in the first frame of an offline start', async () => {
     await sendTestMessage(bob, nina, 'Hello');
     await renderChatList(nina);
     await screen.findByLabelText(/^Bob Reis, 1 unread/);
@@ -96,7 +96,7 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
-  it('catches up by itself after an outage', async () => {
+  it('resynchronizes after an outage', async () => {
     await renderChatList(nina);
     await screen.findByText('No chats yet');
     setNetworkConnected(false);

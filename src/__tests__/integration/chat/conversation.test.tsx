@@ -37,7 +37,7 @@ describe('messages', () => {
     expect(await screen.findByText(/· Read$/)).toBeOnTheScreen();
   });
 
-  it('give way to a notice when a moderator hides them', async () => {
+  it('are replaced by a notice when a moderator hides them', async () => {
     const { id, conversationId } = await sendTestMessage(bob, nina);
     await renderConversation(nina, bob);
     await screen.findByText('Hello');
@@ -72,7 +72,7 @@ describe('messages', () => {
     expect(screen.getByText('See you at 8')).toBeOnTheScreen();
   });
 
-  it('catch up by themselves after an outage', async () => {
+  it('resynchronize after an outage', async () => {
     await renderConversation(nina, bob);
     await screen.findByText('Say hello');
     setNetworkConnected(false);

@@ -14,7 +14,7 @@ import {
 import { device } from '@test/app/device';
 import { fillField, pressControl } from '@test/app/interactions';
 import { listCommands } from '@test/app/mocks/legendList';
-import { dropNextRequest, setNetworkConnected } from '@test/app/network';
+import { deferNextCall, dropNextRequest, setNetworkConnected } from '@test/app/network';
 import { createTestProfile } from '@test/support/accounts';
 import { sendTestMessage } from '@test/support/actions';
 import { createTestId } from '@test/support/builders';
@@ -33,17 +33,6 @@ async function fetchStoredTexts() {
   return (await fetchStoredMessages(nina, bob)).map(({ text }) => text);
 }
 
-/** Delays the next sendMessage request until the returned function is called. */
-function pauseNextSend() {
-  const { sendMessage } = services.api;
-  let resumeSend;
-  const resumed = new Promise((resolve) => (resumeSend = resolve));
-  jest
-    .spyOn(services.api, 'sendMessage')
-    .mockImplementationOnce((input) => resumed.then(() => sendMessage(input)));
-  return resumeSend;
-}
-
 async function sendFailingMessage(text) {
   dropNextRequest('sendMessage', 'request');
   await sendTypedMessage(text);
@@ -52,7 +41,7 @@ async function sendFailingMessage(text) {
 
 describe('a new message', () => {
   it('shows as sending before the server has it', async () => {
-    pauseNextSend();
+    deferNextCall(services.api, 'sendMessage');
 
     await sendTypedMessage('On my way');
 
@@ -63,8 +52,9 @@ describe('a new message', () => {
   it('is scrolled into view when the user was reading older ones', async () => {
     await sendTestMessage(nina, bob);
     await screen.findByText('Hello');
+    listCommands.scrollToEnd.mockClear();
     listCommands.getState.mockReturnValueOnce({ isFollowingEnd: false });
-    pauseNextSend();
+    deferNextCall(services.api, 'sendMessage');
 
     await sendTypedMessage('On my way');
 
@@ -72,7 +62,7 @@ describe('a new message', () => {
   });
 
   it('waits for a slower one before it', async () => {
-    const resumeSend = pauseNextSend();
+    const resumeSend = deferNextCall(services.api, 'sendMessage');
     for (const text of ['Part 1', 'Part 2', 'Part 3']) await sendTypedMessage(text);
 
     resumeSend();
@@ -83,7 +73,7 @@ describe('a new message', () => {
   });
 
   it('is sent after the user has left the screen', async () => {
-    const resumeSend = pauseNextSend();
+    const resumeSend = deferNextCall(services.api, 'sendMessage');
     for (const text of ['Part 1', 'Part 2']) await sendTypedMessage(text);
     await pressControl('Back');
 
@@ -94,7 +84,7 @@ describe('a new message', () => {
 
   it('stays with the profile that wrote it after a switch', async () => {
     const trio = await createTestProfile({ account: nina.account, name: 'Trio Lumen' });
-    const resumeSend = pauseNextSend();
+    const resumeSend = deferNextCall(services.api, 'sendMessage');
     for (const text of ['Part 1', 'Part 2']) await sendTypedMessage(text);
     act(() => services.localStore.write(activeProfileIdEntry, trio.id));
     await screen.findByText('Chatting as Trio Lumen');
@@ -126,7 +116,7 @@ describe('a failed message', () => {
   });
 
   it('is not duplicated when the reply was lost while the screen was closed', async () => {
-    const resumeSend = pauseNextSend();
+    const resumeSend = deferNextCall(services.api, 'sendMessage');
     await sendTypedMessage('Part 1');
     await pressControl('Back');
     dropNextRequest('sendMessage', 'response');

@@ -104,13 +104,20 @@ describe('publishing', () => {
 });
 
 describe('price', () => {
-  it('shows how the amount was read, and the result of the discount', async () => {
+  it('shows the parsed amount', async () => {
     await startTestPost();
 
     await fillField('Price', '1.500');
-    await fillField('Discount', '20');
 
     expect(await screen.findByText('Shown as R$1,500.00')).toBeOnTheScreen();
+  });
+
+  it('shows the amount after the discount', async () => {
+    await startTestPost();
+    await fillField('Price', '1.500');
+
+    await fillField('Discount', '20');
+
     expect(await screen.findByText('Now R$1,200.00')).toBeOnTheScreen();
   });
 

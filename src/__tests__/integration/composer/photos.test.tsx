@@ -50,12 +50,11 @@ async function waitForUploadCount(author, expectedCount) {
 beforeEach(() => listPhotoFiles().forEach((file) => file.delete()));
 
 describe('compression', () => {
-  it('limits the longer side to 1600 px at quality 0.8, and never upscales', async () => {
+  it('limits the longer side to 1600 px at quality 0.8', async () => {
     const author = await startTestPost();
     await addTestPhotos([
       { width: 4000, height: 3000 },
       { width: 3000, height: 4000 },
-      { width: 640, height: 480 },
     ]);
 
     const post = await submitTestPost(author);
@@ -63,6 +62,16 @@ describe('compression', () => {
     expect(post.photos.map(readTestImage)).toMatchObject([
       { width: 1600, height: 1200, jpegQuality: 0.8 },
       { width: 1200, height: 1600, jpegQuality: 0.8 },
+    ]);
+  });
+
+  it('re-encodes a smaller photo without upscaling it', async () => {
+    const author = await startTestPost();
+    await addTestPhotos([{ width: 640, height: 480 }]);
+
+    const post = await submitTestPost(author);
+
+    expect(post.photos.map(readTestImage)).toMatchObject([
       { width: 640, height: 480, jpegQuality: 0.8 },
     ]);
   });
@@ -200,7 +209,7 @@ describe('clean-up', () => {
 
     await submitTestPost(author);
 
-    expect(listPhotoFiles()).toHaveLength(0);
+    await waitFor(() => expect(listPhotoFiles()).toHaveLength(0));
   });
 
   it('leaves no file or upload of a removed photo', async () => {
@@ -220,7 +229,7 @@ describe('clean-up', () => {
     await pressControl('Discard draft');
     await pressAlertButton('Discard');
 
-    expect(listPhotoFiles()).toHaveLength(0);
+    await waitFor(() => expect(listPhotoFiles()).toHaveLength(0));
     await waitForUploadCount(author, 0);
   });
 
@@ -228,6 +237,7 @@ describe('clean-up', () => {
     const { author } = await startPostWithReleaseStore(1);
     await submitTestPost(author);
     await pressControl('Edit');
+    await screen.findByText('1 / 9');
     runPhotoAction(/^Photo 1 of 1, Cover/, 'Remove photo');
 
     await submitTestPost(author);
@@ -240,6 +250,7 @@ describe('clean-up', () => {
     await submitTestPost(author);
     const remove = jest.spyOn(mediaStore, 'remove');
     await pressControl('Edit');
+    await screen.findByText('1 / 9');
     runPhotoAction(/^Photo 1 of 1, Cover/, 'Remove photo');
 
     await pressControl('Discard changes');

@@ -202,7 +202,7 @@ describe.each(['Nearby', 'Network'])('chips in %s', (segment) => {
 
 describe('gig agenda', () => {
   it('puts the gigs of one day under one heading', async () => {
-    const eventAt = Date.now() + DAY_MS;
+    const eventAt = Date.parse('2099-01-15T21:00:00-03:00');
     await publishGig('Post first', eventAt);
     await publishGig('Post second', eventAt + 1);
     await openFeed();
@@ -210,7 +210,7 @@ describe('gig agenda', () => {
     await pressControl('Gigs', 'radio');
 
     await expectRowTitles(['Post first', 'Post second']);
-    expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Jan 15, 2099' })).toBeOnTheScreen();
   });
 });
 

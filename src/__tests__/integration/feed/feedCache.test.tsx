@@ -12,7 +12,7 @@ import {
   storeOlderPosts,
 } from '@test/app/feed';
 import { fillField, pressControl } from '@test/app/interactions';
-import { setNetworkConnected } from '@test/app/network';
+import { deferNextCall, setNetworkConnected } from '@test/app/network';
 import { NodeXMLHttpRequest } from '@test/app/NodeXMLHttpRequest';
 import { connectTestProfiles, publishTestPost } from '@test/support/actions';
 import { moveNorth } from '@test/support/locations';
@@ -107,24 +107,13 @@ it("shows an own profile's new name before its posts have it", async () => {
 });
 
 describe('a request that ends after the user has returned from the post', () => {
-  /** Returns a function that sends the deferred request. */
-  function deferRequest(api, callableName) {
-    const sendRequest = api[callableName];
-    let resolveDelay;
-    const delay = new Promise((resolve) => (resolveDelay = resolve));
-    spy = jest
-      .spyOn(api, callableName)
-      .mockImplementation((input) => delay.then(() => sendRequest(input)));
-    return resolveDelay;
-  }
-
   async function returnToFeed() {
     await pressControl('Back');
     await screen.findByRole('tab', { name: 'Nearby' });
   }
 
   it("updates the card's interest count", async () => {
-    const sendDeferredRequest = deferRequest((await loadFeed()).api, 'setInterest');
+    const sendDeferredRequest = deferNextCall((await loadFeed()).api, 'setInterest');
     await pressControl(/^Post 0/);
     await pressControl('Interested');
     await returnToFeed();
@@ -135,7 +124,7 @@ describe('a request that ends after the user has returned from the post', () => 
   });
 
   it("updates the card's comment count", async () => {
-    const sendDeferredRequest = deferRequest((await loadFeed()).api, 'addComment');
+    const sendDeferredRequest = deferNextCall((await loadFeed()).api, 'addComment');
     await pressControl(/^Post 0/);
     await fillField(/^Comment as/, 'Count me in');
     await pressControl('Send');

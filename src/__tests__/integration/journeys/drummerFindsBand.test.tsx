@@ -1,7 +1,6 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
-import { collection, getDocs, query, where } from 'firebase/firestore/lite';
-import { adminFirestore } from '@test/app/adminFirestore';
+import { fetchStoredDocuments } from '@test/app/adminFirestore';
 import { fetchStoredMessages, sendTypedMessage } from '@test/app/chat';
 import { fillField, pressControl } from '@test/app/interactions';
 import { chooseProfileCity, waitForMapTab } from '@test/app/profileInteractions';
@@ -52,11 +51,6 @@ async function createDrummerProfile(handle) {
   await waitForMapTab();
 }
 
-async function fetchStoredProfile(handle) {
-  const profiles = query(collection(adminFirestore, 'profiles'), where('handle', '==', handle));
-  return (await getDocs(profiles)).docs[0].data();
-}
-
 it('lets a drummer new in town find an active jazz band, hear it and write to it', async () => {
   const { band, post } = await createBandSeekingDrummer();
   const handle = createTestHandle();
@@ -78,7 +72,7 @@ it('lets a drummer new in town find an active jazz band, hear it and write to it
   await pressControl('Message');
   await sendTypedMessage(MESSAGE);
   await screen.findByText(/· Sent$/);
-  const drummer = await fetchStoredProfile(handle);
+  const [drummer] = await fetchStoredDocuments('profiles', 'handle', handle);
   expect(await fetchStoredMessages(band, drummer)).toMatchObject([
     { senderProfileId: drummer.id, text: MESSAGE },
   ]);

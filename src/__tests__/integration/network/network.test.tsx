@@ -40,7 +40,7 @@ function expectStoredNetwork(lists) {
 }
 
 /** Keeps the calls of `callableName` from the server. Returns a function that makes them fail. */
-function holdCallable(callableName) {
+function interceptCallable(callableName) {
   const { fetch } = globalThis;
   let failCalls;
   const failure = new Promise((_resolve, reject) => {
@@ -80,7 +80,7 @@ describe('a received request', () => {
 
   it('shows as accepted until the call fails, and then returns', async () => {
     await openNetwork('Received');
-    const failCalls = holdCallable('acceptConnection');
+    const failCalls = interceptCallable('acceptConnection');
     await pressControl(ACCEPT_LABEL);
     await screen.findByText('As Ana Souza · 1 connection');
 

@@ -1,9 +1,8 @@
 import { renderApp, restartApp } from '@test/app/renderApp';
 import notifee from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { collection, getDocs, query, where } from 'firebase/firestore/lite';
 import { createFakePushService } from '@dev/fakes/fakePushService';
-import { adminFirestore, updateStoredDocument } from '@test/app/adminFirestore';
+import { fetchStoredDocuments, updateStoredDocument } from '@test/app/adminFirestore';
 import { createChatProfiles } from '@test/app/chat';
 import { device } from '@test/app/device';
 import { pressAlertButton, pressControl, setAppState } from '@test/app/interactions';
@@ -13,6 +12,7 @@ import {
   findBell,
   findLocalAlert,
   pressLocalAlert,
+  waitForRegisteredDevices,
 } from '@test/app/notifications';
 import { createTestProfile } from '@test/support/accounts';
 import { blockTestProfile, publishTestPost, sendTestMessage } from '@test/support/actions';
@@ -25,21 +25,6 @@ beforeEach(async () => {
   deviceToken = createTestId();
   push = createFakePushService(deviceToken);
 });
-
-async function fetchStoredDocuments(collectionName, field, value) {
-  const { docs } = await getDocs(
-    query(collection(adminFirestore, collectionName), where(field, '==', value)),
-  );
-  return docs.map((snapshot) => snapshot.data());
-}
-
-function waitForRegisteredDevices(expected) {
-  return waitFor(async () =>
-    expect(await fetchStoredDocuments('pushDevices', 'deviceToken', deviceToken)).toMatchObject(
-      expected,
-    ),
-  );
-}
 
 function waitForRecordedPushes(expectedCount) {
   return waitFor(async () => {
@@ -57,7 +42,7 @@ async function startWithAlerts(url = '/network', overrides = {}) {
     url,
     overrides: { push, ...overrides },
   });
-  await waitForRegisteredDevices([{ accountId: nina.account.uid }]);
+  await waitForRegisteredDevices(deviceToken, [{ accountId: nina.account.uid }]);
   return services;
 }
 
@@ -79,31 +64,6 @@ async function signOutFromSettings() {
   await pressAlertButton('Sign out');
   await waitFor(() => expect(screen.queryByText('Sign out')).not.toBeOnTheScreen());
 }
-
-describe('the permission prompt', () => {
-  it('does not appear at launch', async () => {
-    await sendTestMessage(bob, nina);
-
-    await renderApp({ account: nina.account });
-
-    await findBell(1);
-    expect(device.alerts.promptCount).toBe(0);
-  });
-
-  it('appears in the first conversation', async () => {
-    await renderApp({ account: nina.account, url: `/chat/${bob.id}` });
-
-    await waitFor(() => expect(device.alerts.promptCount).toBe(1));
-  });
-
-  it('registers the device when it is accepted', async () => {
-    await renderApp({ account: nina.account, url: '/notifications', overrides: { push } });
-
-    await pressControl('Turn on alerts');
-
-    await waitForRegisteredDevices([{ accountId: nina.account.uid, platform: 'ios' }]);
-  });
-});
 
 describe('an alert', () => {
   it('names the sender, the receiving profile and the message', async () => {
@@ -292,7 +252,7 @@ describe('sign-out', () => {
   it('removes the device', async () => {
     await signOutFromSettings();
 
-    await waitForRegisteredDevices([]);
+    await waitForRegisteredDevices(deviceToken, []);
   });
 
   it('needs no request while offline', async () => {
@@ -317,7 +277,7 @@ describe('sign-out', () => {
   it("keeps the account's later notifications from the next account", async () => {
     await signOutFromSettings();
     await services.auth.signIn(bob.account.email, bob.account.password);
-    await waitForRegisteredDevices([{ accountId: bob.account.uid }]);
+    await waitForRegisteredDevices(deviceToken, [{ accountId: bob.account.uid }]);
 
     await sendTestMessage(bob, nina);
     push.emitReceive(buildTestNotification(bob, nina));

@@ -75,7 +75,7 @@ it('adds a reply to a loaded page without reading the page again', async () => {
   expect(await countQueriedComments()).toBe(20);
 });
 
-it('takes a deleted comment out of a loaded page', async () => {
+it('removes a deleted comment from a loaded page', async () => {
   const { author, comments } = await renderManyComments();
 
   await author.api.deleteComment({ profileId: author.id, commentId: comments[3].id });

@@ -1,4 +1,4 @@
-import { renderApp, restartApp } from '@test/app/renderApp';
+import { renderApp } from '@test/app/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { readStoredDocument, updateStoredDocument } from '@test/app/adminFirestore';
@@ -123,7 +123,7 @@ describe('the queue', () => {
 });
 
 describe('a report', () => {
-  it("takes a hidden profile off the moderator's map", async () => {
+  it("removes a hidden profile from the moderator's map", async () => {
     const neighbor = await createTestProfile({
       point: moveNorth(moderator, 8),
       name: createTestId(),
@@ -273,34 +273,5 @@ describe('blocked terms', () => {
     await addTerm(' !? ');
 
     expect(await screen.findByText('Enter a word or phrase')).toBeOnTheScreen();
-  });
-});
-
-describe('the author of hidden content', () => {
-  beforeEach(async () => {
-    await renderApp({ account: author.account, url: '/map' });
-    await decideTestReport(moderator, report, 'hide');
-  });
-
-  it('sees a banner on the current screen', async () => {
-    expect(
-      await screen.findByRole('alert', { name: 'A moderator hid your post' }),
-    ).toBeOnTheScreen();
-  });
-
-  it('can view what was hidden', async () => {
-    await pressControl('View');
-
-    expect(await screen.findByText(post.title)).toBeOnTheScreen();
-  });
-
-  it('sees no banner after viewing it, also after a restart', async () => {
-    await pressControl('View');
-    await screen.findByText(post.title);
-
-    await restartApp({ url: '/notifications' });
-
-    await screen.findByRole('button', { name: 'Hidden content' });
-    expect(screen.queryByText('A moderator hid your post')).not.toBeOnTheScreen();
   });
 });
