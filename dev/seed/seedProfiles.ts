@@ -1,6 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { TERMS_VERSION } from '@domain/account';
-import { findNearestCity } from '@domain/citySearch';
+import { findNearestCity } from '@domain/nearestCity';
 import type { ProfileFormValues } from '@domain/profileSchema';
 import { DAY_MS, type EpochMs } from '@domain/time';
 import { readCityIndex } from '../readCityIndex';

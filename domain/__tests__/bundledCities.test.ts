@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { readCityIndex } from '@dev/readCityIndex';
 import { citySchema } from '../city';
 import { convertRowToCity } from '../cityIndex';
-import { findNearestCity, searchCityIndex } from '../citySearch';
+import { searchCityIndex } from '../citySearch';
+import { findNearestCity } from '../nearestCity';
 import { buildSearchKey } from '../wordKeys';
 import { assertProperty } from './inputArbitraries';
 

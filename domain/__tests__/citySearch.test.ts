@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { buildCityIndex } from '../cityIndex';
-import { findNearestCity, searchCityIndex } from '../citySearch';
+import { searchCityIndex } from '../citySearch';
+import { findNearestCity } from '../nearestCity';
 import { assertProperty } from './inputArbitraries';
 
 function buildTestIndex(cities) {

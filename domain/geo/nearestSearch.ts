@@ -1,8 +1,8 @@
+import { MAX_QUERY_LIMIT } from '../queryLimits';
 import { coverCircle } from './cellCover';
 import type { Coordinates } from './coordinates';
 import { calculateDistanceKm } from './distance';
 import { getGeohashRange, type GeohashRange } from './geohash';
-import { MAX_QUERY_LIMIT } from './queryLimits';
 import { createSearchCell, type SearchCell } from './searchCell';
 import { planNextStep, type CellFetch } from './searchPlan';
 import {

@@ -6,6 +6,7 @@ import {
   type ProfileType,
   type SkillLevel,
 } from '../catalog';
+import { getMaxDisjunctionCount } from '../queryLimits';
 import {
   buildCommitmentKeys,
   buildGenreKeys,
@@ -15,7 +16,6 @@ import {
   SUBSTITUTE_KEY,
 } from '../searchKeys';
 import { DAY_MS, type EpochMs } from '../time';
-import { getMaxDisjunctionCount } from './queryLimits';
 
 const RECENT_ACTIVITY_WINDOW_MS = 30 * DAY_MS;
 

@@ -1,5 +1,5 @@
+import { MAX_QUERY_LIMIT } from '../queryLimits';
 import { splitCell } from './geohash';
-import { MAX_QUERY_LIMIT } from './queryLimits';
 import { createSearchCell, isLeafCell, type SearchCell } from './searchCell';
 import {
   estimateFractionWithin,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FeedFilter, FeedSegment } from '@domain/feed/feedFilter';
-import { RADIUS_KM } from '@domain/limits';
+import { getWiderRadiusKm } from '@domain/geo/searchRadius';
 import NetworkEmptyView from '@/components/network/NetworkEmptyView';
 import Button from '@/components/ui/Button';
 import EmptyView from '@/components/ui/EmptyView';
@@ -51,7 +51,7 @@ export default function FeedEmptyView({ segment, filter }: Props): ReactElement 
   }
 
   const { action, ...content } = getContent();
-  const widerRadiusKm = Math.min(2 * radiusKm, RADIUS_KM.max);
+  const widerRadiusKm = getWiderRadiusKm(radiusKm);
   return (
     <EmptyView {...content} action={isSuspended ? undefined : action}>
       {segment === 'nearby' && widerRadiusKm > radiusKm && (

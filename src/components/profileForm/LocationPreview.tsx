@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findNearestCity } from '@domain/citySearch';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { getRegionAroundCircle } from '@domain/geo/mapRegion';
+import { findNearestCity } from '@domain/nearestCity';
 import {
   resolvePublicLocation,
   type LocationChoice,

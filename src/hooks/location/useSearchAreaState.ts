@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import type { City } from '@domain/city';
-import { findNearestCity } from '@domain/citySearch';
 import type { Coordinates } from '@domain/geo/coordinates';
 import { calculateDistanceKm } from '@domain/geo/distance';
 import { RADIUS_KM } from '@domain/limits';
+import { findNearestCity } from '@domain/nearestCity';
 import type { Profile } from '@domain/profile';
 import type { SearchArea } from '@/contexts/SearchAreaContext';
 import { useActiveProfile } from '@/contexts/SessionContext';

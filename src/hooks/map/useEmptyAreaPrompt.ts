@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { countActiveFilters, EMPTY_PROFILE_FILTERS } from '@domain/geo/profileFilters';
+import { getWiderRadiusKm } from '@domain/geo/searchRadius';
 import { RADIUS_KM } from '@domain/limits';
 import { useSearchArea } from '@/contexts/SearchAreaContext';
 import { useProfileFilters } from './useProfileFilters';
@@ -21,7 +22,7 @@ export function useEmptyAreaPrompt(openCitySearch: () => void): EmptyAreaPrompt 
     const action = { label: t('map.empty.tryAnotherCity'), onPress: openCitySearch };
     return { title: t('map.empty.widestTitle'), action, clearFiltersAction };
   }
-  const widerRadiusKm = Math.min(RADIUS_KM.max, 2 * radiusKm);
+  const widerRadiusKm = getWiderRadiusKm(radiusKm);
   const action = {
     label: t('map.empty.widenRadius', { radiusKm: widerRadiusKm }),
     onPress: () => setRadiusKm(widerRadiusKm),

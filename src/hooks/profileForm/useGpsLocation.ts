@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { City } from '@domain/city';
-import { findNearestCity } from '@domain/citySearch';
 import type { Coordinates } from '@domain/geo/coordinates';
+import { findNearestCity } from '@domain/nearestCity';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLoadCityIndex } from '@/hooks/location/cityIndexQueries';
 import { useRequestLocationPermission } from '@/hooks/location/useRequestLocationPermission';

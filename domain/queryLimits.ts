@@ -1,4 +1,4 @@
-import { MAX_QUERY_DISJUNCTIONS } from '../limits';
+import { MAX_QUERY_DISJUNCTIONS } from './limits';
 
 /** The security rules refuse a larger limit. A count up to this limit is billed as one read. */
 export const MAX_QUERY_LIMIT = 1000;
