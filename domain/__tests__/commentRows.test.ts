@@ -30,7 +30,7 @@ it('lists each thread before the next one', () => {
   ]);
 });
 
-it('leaves out a comment whose later copy is removed', () => {
+it('omits a comment whose later copy is removed', () => {
   expect(describeRows([buildComment('a'), buildComment('a', REMOVED)])).toEqual([]);
 });
 
@@ -58,7 +58,7 @@ it('shows only pinned threads beyond the loaded pages', () => {
   expect(rows).toEqual(['a', 'nextPage', 'y', 'y_1']);
 });
 
-it('leaves out a reply whose thread is not loaded', () => {
+it('omits a reply whose thread is not loaded', () => {
   expect(describeRows([buildComment('a'), buildComment('y_1')])).toEqual(['a']);
 });
 

@@ -106,14 +106,16 @@ describe.each(Object.entries(COLLECTION_ACCESS))(
 
     const listingRole = ROLES.find((role) => allowed[role]?.includes('list'));
     if (listingRole) {
-      it('denies a list without a limit, or with a limit above 1,000', async () => {
+      it.each([
+        ['without a limit', (query) => query],
+        ['with a limit above 1,000', (query) => query.limit(1001)],
+      ])('denies a list %s', async (_description, applyLimit) => {
         const { owner, firestore } = scenarios[listingRole];
         const { path: documentPath, filter } = buildDocument(owner);
         const collection = firestore.doc(documentPath).parent;
         const query = filter ? collection.where(...filter) : collection;
 
-        expect(await getDecision(query.get())).toBe('denied');
-        expect(await getDecision(query.limit(1001).get())).toBe('denied');
+        expect(await getDecision(applyLimit(query).get())).toBe('denied');
       });
     }
   },

@@ -20,6 +20,10 @@ export function addTestComment(author, post, text = 'Sounds good', replyToCommen
   });
 }
 
+export function setTestInterest(profile, post, isInterested = true) {
+  return profile.api.setInterest({ profileId: profile.id, postId: post.id, isInterested });
+}
+
 export function sendTestMessage(sender, recipient, text = 'Hello', originPostId = null) {
   return sender.api.sendMessage({
     profileId: sender.id,

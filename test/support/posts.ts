@@ -34,10 +34,6 @@ export function deleteTestPost(author, post) {
   return author.api.deletePost({ profileId: author.id, postId: post.id });
 }
 
-export function setTestInterest(profile, post, isInterested = true) {
-  return profile.api.setInterest({ profileId: profile.id, postId: post.id, isInterested });
-}
-
 export function deleteTestComment(profile, comment) {
   return profile.api.deleteComment({ profileId: profile.id, commentId: comment.id });
 }

@@ -4,8 +4,7 @@ import { coordinatesSchema } from '../coordinates';
 import { calculateDistanceKm } from '../distance';
 import { encodeGeohash } from '../geohash';
 import { pointArbitrary, PROPERTY_OPTIONS } from './arbitraries';
-
-const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
+import { SAO_PAULO } from './searchHelpers';
 
 function assertForEachProfile(assertion) {
   fc.assert(fc.property(pointArbitrary, fc.string(), assertion), PROPERTY_OPTIONS);

@@ -9,8 +9,8 @@ import {
   PROPERTY_OPTIONS,
   radiusArbitrary,
 } from './arbitraries';
+import { SAO_PAULO } from './searchHelpers';
 
-const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
 const CAMPINAS = { lat: -22.9056, lng: -47.0608 };
 
 const coverArbitrary = fc.record({

@@ -4,14 +4,13 @@ import { DELETION_PAGE_SIZE } from '@functions/jobs/erasureJob';
 import { hiddenContents } from '@functions/moderation/hiddenContents';
 import { erasePost } from '@functions/posts/erasePost';
 import { createTestProfile } from '@test/support/accounts';
-import { addTestComment, publishTestPost } from '@test/support/actions';
+import { addTestComment, publishTestPost, setTestInterest } from '@test/support/actions';
 import {
   copyDocument,
   deleteTestPost,
   fetchByField,
   fetchPost,
   overwritePostFields,
-  setTestInterest,
 } from '@test/support/posts';
 import { waitUntil } from '@test/support/waitUntil';
 

@@ -2,7 +2,12 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { PROFILE_RATE_LIMITS } from '@domain/limits';
 import { collections, getPrivateDetailsReference } from '@functions/core/collections';
 import { createTestProfile } from '@test/support/accounts';
-import { addTestComment, blockTestProfile, publishTestPost } from '@test/support/actions';
+import {
+  addTestComment,
+  blockTestProfile,
+  publishTestPost,
+  setTestInterest,
+} from '@test/support/actions';
 import { createInProcessProfile } from '@test/support/profilePairs';
 import {
   bindToTime,
@@ -13,7 +18,6 @@ import {
   overwritePostFields,
   repeatSequentially,
   saveTestPrefs,
-  setTestInterest,
   setTestPostFilled,
 } from '@test/support/posts';
 import { fetchNotifications } from '@test/support/storedState';

@@ -59,7 +59,7 @@ describe('Nearby', () => {
     await expectRowTitles(['Post at 27 km']);
   });
 
-  it('leaves out expired posts, filled posts and past events', async () => {
+  it('omits expired posts, filled posts and past events', async () => {
     const post = await publishTestPost(author, { title: 'Post current' });
     const pastDate = new Date(Date.now() - HOUR_MS);
     const endings = [{ expiresAt: pastDate }, { filledAt: pastDate }, { eventAt: pastDate }];
@@ -159,7 +159,7 @@ describe('Network', () => {
     await expectRowTitles(buildPostTitles(30));
   });
 
-  it('adds the posts of a new connection by itself', async () => {
+  it('adds the posts of a new connection without a refresh', async () => {
     await publishTestPost(author, { title: 'Post 0' });
     await openFeed();
     await openNetworkSegment();

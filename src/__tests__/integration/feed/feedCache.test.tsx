@@ -42,7 +42,7 @@ async function restartOffline() {
   await screen.findByRole('alert', { name: /^Offline/ });
 }
 
-it('draws the last feed before any reply from Firestore', async () => {
+it('renders the last feed before any reply from Firestore', async () => {
   await loadFeed();
   await closeApp();
   spy = jest.spyOn(NodeXMLHttpRequest.prototype, 'changeReadyState').mockImplementation();
@@ -74,7 +74,7 @@ it('shows the last Network segment offline', async () => {
   await expectRowTitles(['Post 0']);
 });
 
-it('leaves out a cached post that has expired since', async () => {
+it('omits a cached post that has expired since', async () => {
   await publishTestPost(author, { title: 'Post for 30 days', durationDays: 30 });
   await loadFeed(['Post for 30 days', 'Post 0']);
   const getRealTime = Date.now;
@@ -86,7 +86,7 @@ it('leaves out a cached post that has expired since', async () => {
   await expectRowTitles(['Post for 30 days']);
 });
 
-it('leaves out a cached post that its screen has found deleted', async () => {
+it('omits a cached post that its screen has found deleted', async () => {
   await loadFeed();
   await pressControl(/^Post 0/);
   await author.api.deletePost({ profileId: author.id, postId: post.id });
@@ -145,7 +145,7 @@ it('opens a cached post offline', async () => {
   expect(await screen.findByRole('heading', { name: 'Post 0' })).toBeOnTheScreen();
 });
 
-it('loads new posts by itself when the network returns', async () => {
+it('loads new posts when the network returns', async () => {
   await loadFeed();
   await restartOffline();
   await publishTestPost(author, { title: 'Post new' });

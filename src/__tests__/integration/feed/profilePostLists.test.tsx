@@ -10,7 +10,7 @@ import {
   storeOlderPosts,
 } from '@test/app/feed';
 import { pressControl } from '@test/app/interactions';
-import { blockTestProfile, publishTestPost } from '@test/support/actions';
+import { blockTestProfile, publishTestPost, setTestInterest } from '@test/support/actions';
 
 const PAST_DATE = new Date(Date.now() - HOUR_MS);
 const INACTIVE_POSTS = [
@@ -57,17 +57,13 @@ describe("a profile's posts", () => {
 });
 
 describe('posts that I am interested in', () => {
-  function markInterested({ id }) {
-    return viewer.api.setInterest({ profileId: viewer.id, postId: id, isInterested: true });
-  }
-
   async function openInterestedPosts() {
     await renderApp({ account: viewer.account, url: '/me' });
     await pressControl('Interested', 'tab');
   }
 
   it('says that a post has been filled', async () => {
-    await markInterested(post);
+    await setTestInterest(viewer, post);
     await updateStoredDocument(`posts/${post.id}`, { filledAt: PAST_DATE });
 
     await openInterestedPosts();
@@ -75,10 +71,10 @@ describe('posts that I am interested in', () => {
     expect(await screen.findByRole('button', { name: /^Post 0, Filled/ })).toBeOnTheScreen();
   });
 
-  it('leaves out a hidden post', async () => {
+  it('omits a hidden post', async () => {
     const [hiddenPost] = await storeOlderPosts(post, 1);
-    await markInterested(post);
-    await markInterested(hiddenPost);
+    await setTestInterest(viewer, post);
+    await setTestInterest(viewer, hiddenPost);
     await updateStoredDocument(`posts/${hiddenPost.id}`, { status: 'hidden' });
 
     await openInterestedPosts();
@@ -87,7 +83,7 @@ describe('posts that I am interested in', () => {
   });
 
   it('drops the posts of a profile when it is blocked', async () => {
-    await markInterested(post);
+    await setTestInterest(viewer, post);
     await openInterestedPosts();
     await expectRowTitles(['Post 0']);
 
@@ -98,7 +94,7 @@ describe('posts that I am interested in', () => {
 
   it('pages from the latest interest to the earliest', async () => {
     const posts = [post, ...(await storeOlderPosts(post, 20))];
-    for (const listedPost of posts.reverse()) await markInterested(listedPost);
+    for (const listedPost of posts.reverse()) await setTestInterest(viewer, listedPost);
     await openInterestedPosts();
     await expectRowTitles(buildPostTitles(20));
 

@@ -4,15 +4,11 @@ import { readStoredDocument, updateStoredDocument } from '@test/app/adminFiresto
 import { fillField, pressAlertButton, pressControl } from '@test/app/interactions';
 import { createPostFixture, renderPost } from '@test/app/postDetail';
 import { createTestProfile } from '@test/support/accounts';
-import { blockTestProfile } from '@test/support/actions';
+import { blockTestProfile, setTestInterest } from '@test/support/actions';
 import { moveNorth } from '@test/support/locations';
 
 const SAMBA_BASS = { instruments: ['bass'], genres: ['samba'] };
 const SEEKING_BASSIST = { ...SAMBA_BASS, category: 'seeking_musician', engagement: 'one_off' };
-
-function showInterest(profile, post) {
-  return profile.api.setInterest({ profileId: profile.id, postId: post.id, isInterested: true });
-}
 
 function createBassist(post, distanceKm, overrides) {
   return createTestProfile({
@@ -46,7 +42,7 @@ describe('managing a post', () => {
 
   it('shows an interested reader that the post is filled', async () => {
     const { author, visitor, post } = await createPostFixture(SEEKING_BASSIST);
-    await showInterest(visitor, post);
+    await setTestInterest(visitor, post);
     await renderPost(visitor, post);
 
     await author.api.setPostFilled({ profileId: author.id, postId: post.id, isFilled: true });
@@ -121,14 +117,14 @@ describe('the interested list', () => {
     await pressControl("Who's interested, 0");
     await screen.findByText('Nobody yet');
 
-    await showInterest(visitor, post);
+    await setTestInterest(visitor, post);
 
     expect(await screen.findByRole('button', { name: 'Message Nina Costa' })).toBeOnTheScreen();
   });
 
   it('neither counts nor lists a blocked profile', async () => {
     const { author, visitor, post } = await createPostFixture();
-    await showInterest(visitor, post);
+    await setTestInterest(visitor, post);
     await blockTestProfile(author, visitor);
     await renderPost(author, post);
 

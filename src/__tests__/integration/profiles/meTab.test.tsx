@@ -6,7 +6,12 @@ import { readStoredDocument, updateStoredDocument } from '@test/app/adminFiresto
 import { pressAlertButton, pressControl } from '@test/app/interactions';
 import { openProfileSwitcher, switchToProfile } from '@test/app/profileInteractions';
 import { createTestProfile } from '@test/support/accounts';
-import { blockTestProfile, publishTestPost, sendTestMessage } from '@test/support/actions';
+import {
+  blockTestProfile,
+  publishTestPost,
+  sendTestMessage,
+  setTestInterest,
+} from '@test/support/actions';
 
 function openMeTab({ account }, overrides) {
   return renderApp({ account, url: '/me', overrides });
@@ -26,7 +31,7 @@ describe('posts', () => {
   async function createPostOfInterest(profile) {
     const author = await createTestProfile({ name: 'Rita Lima' });
     const post = await publishTestPost(author);
-    await profile.api.setInterest({ profileId: profile.id, postId: post.id, isInterested: true });
+    await setTestInterest(profile, post);
     return { author, post };
   }
 
