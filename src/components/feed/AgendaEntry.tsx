@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Post } from '@domain/post';
-import { joinDetails } from '@/components/map/describeProfile';
 import GroupHeading from '@/components/ui/GroupHeading';
 import TimelineEntry from '@/components/ui/TimelineEntry';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { useOpenPost } from '@/hooks/posts/useOpenPost';
 import { usePostLabels } from '@/hooks/posts/usePostLabels';
 import { useFormatters } from '@/i18n/useFormatters';
+import { joinDetails } from '@/utils/joinDetails';
 
 type Props = { post: Post; previousPost: Post | undefined };
 

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@domain/post';
-import { joinDetails } from '@/components/map/describeProfile';
 import PostPrice from '@/components/posts/PostPrice';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppText from '@/components/ui/AppText';
@@ -16,6 +15,7 @@ import { usePostLabels } from '@/hooks/posts/usePostLabels';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useIsLargeText } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
+import { joinDetails } from '@/utils/joinDetails';
 import PostCardDetail from './PostCardDetail';
 
 const PHOTO_FADE_MS = 150;

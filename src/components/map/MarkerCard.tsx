@@ -17,7 +17,8 @@ import { useOpenProfile } from '@/hooks/profiles/useOpenProfile';
 import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
 import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { spacing } from '@/theme/spacing';
-import { describeMusic, joinDetails } from './describeProfile';
+import { joinDetails } from '@/utils/joinDetails';
+import { describeMusic } from './describeProfile';
 import FloatingCard from './FloatingCard';
 
 export default function MarkerCard({ profile }: { profile: Profile }): ReactElement {

@@ -6,7 +6,8 @@ import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppText from '@/components/ui/AppText';
 import AvatarRow from '@/components/ui/AvatarRow';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
-import { describeMusic, joinDetails } from './describeProfile';
+import { joinDetails } from '@/utils/joinDetails';
+import { describeMusic } from './describeProfile';
 
 type Props = {
   profile: Profile;

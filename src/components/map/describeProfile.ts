@@ -3,14 +3,6 @@ import type { Profile } from '@domain/profile';
 
 const MAX_LISTED_VALUES = 2;
 
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  // A no-break space keeps a count or a distance on one line with its unit.
-  return details
-    .filter(Boolean)
-    .join(' · ')
-    .replace(/(\d) (?=\p{L})/gu, '$1\u00A0');
-}
-
 /** A musician's first instruments. For the other types, or without instruments, the first genres. */
 export function describeMusic({ type, instruments, genres }: Profile, t: TFunction): string {
   const labels =

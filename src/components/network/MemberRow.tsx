@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Profile } from '@domain/profile';
-import { joinDetails } from '@/components/map/describeProfile';
 import AvatarRow from '@/components/ui/AvatarRow';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
+import { joinDetails } from '@/utils/joinDetails';
 
 type Props = {
   profile: Profile | null;

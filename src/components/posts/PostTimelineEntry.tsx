@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getInactiveReason, type InactiveReason } from '@domain/feed/postFeed';
 import type { Post } from '@domain/post';
-import { joinDetails } from '@/components/map/describeProfile';
 import TimelineEntry from '@/components/ui/TimelineEntry';
 import { useOpenPost } from '@/hooks/posts/useOpenPost';
 import { usePostLabels } from '@/hooks/posts/usePostLabels';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ColorName } from '@/theme/colors';
+import { joinDetails } from '@/utils/joinDetails';
 
 const INACTIVE_REASON_COLORS = {
   expired: 'warning',

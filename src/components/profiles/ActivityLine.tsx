@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getActivityPeriod } from '@domain/activity';
 import type { Profile } from '@domain/profile';
-import { joinDetails } from '@/components/map/describeProfile';
 import AppText from '@/components/ui/AppText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
+import { joinDetails } from '@/utils/joinDetails';
 
 type Props = { profile: Profile; hasLevel?: boolean };
 

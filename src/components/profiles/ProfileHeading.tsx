@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '@domain/profile';
-import { joinDetails } from '@/components/map/describeProfile';
 import AppText from '@/components/ui/AppText';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import { spacing } from '@/theme/spacing';
+import { joinDetails } from '@/utils/joinDetails';
 import ActivityLine from './ActivityLine';
 
 const NO_BREAK_SPACE = '\u00A0';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/components/map/describeProfile';
 import { useFormatters } from '@/i18n/useFormatters';
+import { joinDetails } from '@/utils/joinDetails';
 import type { MatchedProfile } from './usePostMatches';
 
 /** An acronym, such as "MPB", keeps its capitals. */

@@ -4,7 +4,6 @@ import type { ProfileNetwork } from '@domain/connection';
 import type { Post } from '@domain/post';
 import LoadOlderPosts from '@/components/feed/LoadOlderPosts';
 import OutdatedFeedBanner from '@/components/feed/OutdatedFeedBanner';
-import { joinDetails } from '@/components/map/describeProfile';
 import ConnectionRow from '@/components/network/ConnectionRow';
 import NetworkEmptyView from '@/components/network/NetworkEmptyView';
 import { NETWORK_SEGMENTS, type NetworkSegment } from '@/components/network/networkSegments';
@@ -21,6 +20,7 @@ import { useFeed } from '@/hooks/feed/useFeed';
 import { useNetwork } from '@/hooks/network/networkQueries';
 import { useNetworkMembers, type NetworkMember } from '@/hooks/network/useNetworkMembers';
 import { useTabListRef } from '@/hooks/useTabListRef';
+import { joinDetails } from '@/utils/joinDetails';
 
 const LIST_NAMES: Record<NetworkSegment, keyof ProfileNetwork | null> = {
   connected: 'connectedIds',
