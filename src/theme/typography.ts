@@ -37,3 +37,6 @@ export const inputTypography = { fontFamily: regular, fontSize: typography.body.
 
 /** Font scale limit for text in bars and badges, whose size cannot follow their content. */
 export const MAX_BAR_FONT_SCALE = 1.25;
+
+/** For one line of text in a bar or card that does not scroll. */
+export const BAR_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };

@@ -9,10 +9,8 @@ import AppText from '@/components/ui/AppText';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { useChatName } from '@/hooks/chat/useChatName';
 import { spacing } from '@/theme/spacing';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { BAR_TEXT_PROPS } from '@/theme/typography';
 import ChatAvatar from './ChatAvatar';
-
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 type Props = { profile: ProfileSummary | null | undefined };
 
@@ -29,10 +27,10 @@ export default function ConversationTitle({ profile }: Props): ReactElement {
     >
       <ChatAvatar profile={profile} size="medium" />
       <View style={styles.lines}>
-        <AppText variant="headline" {...LINE_PROPS}>
+        <AppText variant="headline" {...BAR_TEXT_PROPS}>
           {name}
         </AppText>
-        <AppText variant="caption" color="onSurfaceVariant" {...LINE_PROPS}>
+        <AppText variant="caption" color="onSurfaceVariant" {...BAR_TEXT_PROPS}>
           {subtitle}
         </AppText>
       </View>

@@ -12,10 +12,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useScreenGutter } from '@/theme/layout';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
-
-// The card does not scroll, so large text in it would leave no room for the messages.
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+import { BAR_TEXT_PROPS } from '@/theme/typography';
 
 /** Renders nothing once the post is gone. */
 export default function OriginPostCard({ postId }: { postId: string }): ReactElement | null {
@@ -39,10 +36,10 @@ export default function OriginPostCard({ postId }: { postId: string }): ReactEle
         )}
       </View>
       <View style={styles.lines}>
-        <AppText variant="label" color="primary" {...LINE_PROPS}>
+        <AppText variant="label" color="primary" {...BAR_TEXT_PROPS}>
           {t('chat.aboutPost')}
         </AppText>
-        <AppText variant="headline" {...LINE_PROPS}>
+        <AppText variant="headline" {...BAR_TEXT_PROPS}>
           {post.title}
         </AppText>
       </View>

@@ -17,7 +17,7 @@ import { getFloatingStyle } from '@/theme/elevation';
 import { MIN_TOUCH_SIZE, useScreenGutter } from '@/theme/layout';
 import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { BAR_TEXT_PROPS } from '@/theme/typography';
 import { useThemeColors } from '@/theme/useThemeColors';
 import ProfileFiltersButton from './ProfileFiltersButton';
 import SearchAreaBanner from './SearchAreaBanner';
@@ -34,7 +34,7 @@ function SearchButton({ search }: { search: MapSearchState }): ReactElement {
   const total = `${profiles.length}${result?.isTruncated ? '+' : ''}`;
   const status = isLoading ? t('map.searching') : result && t('map.nearbyCount', { total });
   useAnnouncement(useIsFocused() ? status : undefined);
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+
   return (
     <AppPressable
       accessibilityLabel={joinAccessibilityLabel(t('common.search'), areaName, status)}
@@ -47,10 +47,10 @@ function SearchButton({ search }: { search: MapSearchState }): ReactElement {
         <AppIcon name="search" />
       )}
       <View style={styles.searchText}>
-        <AppText variant="headline" {...textProps}>
+        <AppText variant="headline" {...BAR_TEXT_PROPS}>
           {areaName}
         </AppText>
-        <AppText variant="subhead" color="onSurfaceVariant" {...textProps}>
+        <AppText variant="subhead" color="onSurfaceVariant" {...BAR_TEXT_PROPS}>
           {status}
         </AppText>
       </View>

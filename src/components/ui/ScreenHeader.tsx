@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, useScreenGutter } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { BAR_TEXT_PROPS } from '@/theme/typography';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { navigateBack } from './navigateBack';
@@ -48,11 +48,7 @@ export default function ScreenHeader({
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   const isCompact = headerVariant === 'compact';
   const isTitleVisible = !headerContent && !!title && (isCompact || isScrolled);
-  const titleProps = {
-    numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
-    align: 'center',
-  } as const;
+  const titleProps = { ...BAR_TEXT_PROPS, align: 'center' } as const;
 
   return (
     <View
