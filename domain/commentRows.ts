@@ -42,7 +42,7 @@ export function getThreadId({ id, parentId }: PostComment): string {
   return parentId ?? id;
 }
 
-/** Returns the comments in display order. Of two copies of a comment, the later one wins. */
+/** Returns the comments in display order. Of two with the same id, it keeps the later one. */
 export function mergeComments(comments: readonly PostComment[]): PostComment[] {
   const commentsById = new Map(comments.map((comment) => [comment.id, comment]));
   return [...commentsById.values()].sort((first, second) =>

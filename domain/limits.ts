@@ -49,7 +49,7 @@ export const PROFILE_RATE_LIMITS = {
   post: { maxCount: 20, windowMs: DAY_MS },
   comment: { maxCount: 60, windowMs: HOUR_MS },
   message: { maxCount: 120, windowMs: HOUR_MS },
-  // Abuse ceilings, far above what a person does.
+  // Abuse limits, far above normal use.
   whatsAppLookup: { maxCount: 100, windowMs: DAY_MS },
   connectionRequest: { maxCount: 200, windowMs: DAY_MS },
   report: { maxCount: 100, windowMs: DAY_MS },

@@ -20,26 +20,26 @@ export type ProfileMatch = {
   isFreeOnEventDay: boolean;
 };
 
-const SOUGHT_PROFILE_TYPES: Partial<Record<PostCategory, ProfileType>> = {
+const TARGET_TYPES_BY_CATEGORY: Partial<Record<PostCategory, ProfileType>> = {
   seeking_musician: 'musician',
   seeking_band: 'band',
 };
 
 /** The category of the posts that seek a profile of `type`. Null for a business. */
 export function getSeekingCategory(type: ProfileType): PostCategory | null {
-  return POST_CATEGORIES.find((category) => SOUGHT_PROFILE_TYPES[category] === type) ?? null;
+  return POST_CATEGORIES.find((category) => TARGET_TYPES_BY_CATEGORY[category] === type) ?? null;
 }
 
 /** What `post` asks of a profile. Null unless it is a seeking post with something to match on. */
 export function getMatchFilters(post: Post): ProfileFilters | null {
-  const type = SOUGHT_PROFILE_TYPES[post.category];
+  const type = TARGET_TYPES_BY_CATEGORY[post.category];
   // A 'seeking_band' post lists what its author plays, which the band does not have to list.
   const instruments = type === 'musician' ? post.instruments : [];
   if (!type || instruments.length + post.genres.length === 0) return null;
   return { ...EMPTY_PROFILE_FILTERS, types: [type], instruments, genres: post.genres };
 }
 
-function checkFreeOnEventDay({ availableDays }: Profile, post: Post): boolean {
+function isAvailableOnEventDay({ availableDays }: Profile, post: Post): boolean {
   if (post.eventAt === null || availableDays.length === 0) return false;
   const timeZone = post.eventTimeZone ?? undefined;
   const weekdayFormat = createZonedDateTimeFormat('en-US', { weekday: 'short' }, timeZone);
@@ -48,7 +48,7 @@ function checkFreeOnEventDay({ availableDays }: Profile, post: Post): boolean {
 }
 
 /**
- * A profile matches when it is of the sought type and has one value from each list in the post's
+ * A profile matches when it is of the post's target type and has one value from each list in the post's
  * filters. The caller's query decides the radius and leaves out profiles that are not on the map.
  */
 export function matchProfileToPost(profile: Profile, post: Post): ProfileMatch | null {
@@ -65,7 +65,7 @@ export function matchProfileToPost(profile: Profile, post: Post): ProfileMatch |
     genres,
     distanceKm: calculateDistanceKm(post, profile),
     isAvailableAsSubstitute: profile.isSubstitute && post.engagement !== 'permanent',
-    isFreeOnEventDay: checkFreeOnEventDay(profile, post),
+    isFreeOnEventDay: isAvailableOnEventDay(profile, post),
   };
 }
 

@@ -30,7 +30,7 @@ export function resolvePublicLocation(
   return { point: getApproximatePoint(point, profileId), precision: 'approximate' };
 }
 
-/** Without the exact location, a pin that never left the city's centre names only the city. */
+/** Without the exact location, a `point` at the city's centre has the precision 'city'. */
 export function setLocationExact(location: LocationChoice, isExact: boolean): LocationChoice {
   if (isExact) return { ...location, precision: 'exact' };
   const { point, city } = location;

@@ -19,8 +19,8 @@ const FEED_FILTERS: FeedFilter[] = [
 
 /** No post seeks a business, so a business has no 'for_me'. */
 export function listFeedFilters(viewerType: ProfileType): FeedFilter[] {
-  const isSought = getSeekingCategory(viewerType) !== null;
-  return FEED_FILTERS.filter((filter) => filter !== 'for_me' || isSought);
+  const hasSeekingCategory = getSeekingCategory(viewerType) !== null;
+  return FEED_FILTERS.filter((filter) => filter !== 'for_me' || hasSeekingCategory);
 }
 
 /** The part of `filter` that a query can apply. Null is every category. */

@@ -45,7 +45,7 @@ export function isPostCurrent(post: FeedPost, now: EpochMs): boolean {
 
 export type InactiveReason = 'hidden' | 'filled' | 'past' | 'expired';
 
-/** Why no feed lists the post. 'past' wins over 'expired', because Renew alone would not list it. */
+/** Why no feed lists the post. 'past' overrides 'expired', because Renew alone would not list it. */
 export function getInactiveReason(post: FeedPost, now: EpochMs): InactiveReason | null {
   const state = getPostState(post, now);
   if (state === 'hidden' || state === 'filled') return state;

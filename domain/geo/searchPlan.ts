@@ -56,7 +56,7 @@ function subdivideCell(
   );
 }
 
-/** A cell is read whole, except that a crowded leaf cell is read only as far as needed. */
+/** A cell is read whole, except that a dense leaf cell is read only as far as needed. */
 function getFetchLimit(state: SearchState, cell: PendingCell, nearerCells: PendingCell[]): number {
   // One more than the count, so that a short result proves that the cell is exhausted.
   const wholeCellLimit = Math.min(cell.unreadCount + 1, MAX_QUERY_LIMIT);

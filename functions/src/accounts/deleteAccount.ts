@@ -33,7 +33,7 @@ export async function deleteAccountById(accountId: string, now: Timestamp): Prom
     enqueueJob(transaction, 'eraseAccount', accountId, now);
   });
 
-  // The job repeats this step, so its failure is not the caller's.
+  // The job repeats this step, so a failure here is only logged.
   await deleteAuthUser(accountId).catch((error: unknown) =>
     logError(`Deleting Auth user ${accountId} failed`, error),
   );

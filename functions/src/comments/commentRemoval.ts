@@ -6,7 +6,7 @@ import { readDocument, type PendingWrite } from '../core/transaction';
 import { adjustCommentCounters } from './commentCounters';
 
 /** A deleted post keeps no counters, and erasePost may already have removed a reply's parent. */
-async function checkPostDeleted(transaction: Transaction, postId: string): Promise<boolean> {
+async function readIsPostDeleted(transaction: Transaction, postId: string): Promise<boolean> {
   const post = await readDocument(transaction, collections.posts.doc(postId));
   return !post || post.status === 'deleted';
 }
@@ -17,7 +17,7 @@ export async function prepareCommentRemoval(
   comment: Stored<PostComment>,
   status: 'hidden' | 'deleted',
 ): Promise<PendingWrite> {
-  const isPostDeleted = await checkPostDeleted(transaction, comment.postId);
+  const isPostDeleted = await readIsPostDeleted(transaction, comment.postId);
   return () => {
     if (comment.status === 'deleted') return;
     transaction.update(collections.comments.doc(comment.id), {
@@ -45,7 +45,7 @@ export async function prepareCommentRestore(
   const reference = collections.comments.doc(id);
   const [comment, isPostDeleted] = await Promise.all([
     readDocument(transaction, reference),
-    checkPostDeleted(transaction, postId),
+    readIsPostDeleted(transaction, postId),
   ]);
   return () => {
     if (comment?.status !== 'hidden' || isPostDeleted) return;

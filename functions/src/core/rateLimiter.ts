@@ -45,7 +45,7 @@ export async function prepareQuotaUse(
   };
 }
 
-/** Also counts against the account, so deleting and recreating a profile gains nothing. */
+/** Also counts against the account, so recreating a profile does not reset the quota. */
 export function prepareProfileQuotaUse(
   transaction: Transaction,
   action: keyof typeof PROFILE_RATE_LIMITS,

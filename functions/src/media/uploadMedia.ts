@@ -17,7 +17,7 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 /** 128 random bits: the id is all that protects a file's URL. */
 const FILE_ID_BYTES = 16;
 
-// Abuse ceilings per account. A compressed photo rarely needs more than one chunk.
+// Abuse limits per account. A compressed photo rarely needs more than one chunk.
 export const MAX_UPLOADS_PER_DAY = 1200;
 export const MAX_MULTI_CHUNK_UPLOADS_PER_DAY = 200;
 
@@ -64,13 +64,13 @@ function beginUpload(
   return runTransaction(async (transaction) => {
     const uploadedUrl = await findUploadedUrl(transaction, upload.uploadKey);
     if (uploadedUrl) return uploadedUrl;
-    const countUpload = await prepareQuotaUse(
+    const consumeQuota = await prepareQuotaUse(
       transaction,
       getUploadQuotas(account.id, byteCount),
       now,
     );
 
-    countUpload();
+    consumeQuota();
     transaction.create(mediaFiles.doc(upload.id), {
       ...upload,
       url: null,

@@ -16,11 +16,11 @@ import { enqueueJob } from '../jobs/jobQueue';
 import { hiddenContents, type HiddenTarget } from './hiddenContents';
 
 /** Null when the target has been removed already. */
-type TargetHide = { target: HiddenTarget; excerpt: string; hideTarget: PendingWrite } | null;
+type PendingHide = { target: HiddenTarget; excerpt: string; hideTarget: PendingWrite } | null;
 
 const MAX_EXCERPT_LENGTH = 120;
 
-async function preparePostHide(transaction: Transaction, id: string): Promise<TargetHide> {
+async function preparePostHide(transaction: Transaction, id: string): Promise<PendingHide> {
   const reference = collections.posts.doc(id);
   const post = await readDocument(transaction, reference);
   if (!post || post.status === 'deleted') return null;
@@ -31,7 +31,7 @@ async function preparePostHide(transaction: Transaction, id: string): Promise<Ta
   };
 }
 
-async function prepareCommentHide(transaction: Transaction, id: string): Promise<TargetHide> {
+async function prepareCommentHide(transaction: Transaction, id: string): Promise<PendingHide> {
   const comment = await readDocument(transaction, collections.comments.doc(id));
   if (comment?.status !== 'visible') return null;
   const { text, mentions, mentionHandles } = comment;
@@ -46,7 +46,7 @@ async function prepareProfileHide(
   transaction: Transaction,
   id: string,
   now: Timestamp,
-): Promise<TargetHide> {
+): Promise<PendingHide> {
   const reference = collections.profiles.doc(id);
   const profile = await readDocument(transaction, reference);
   if (!profile) return null;
@@ -60,7 +60,7 @@ async function prepareProfileHide(
   };
 }
 
-async function prepareMessageHide(transaction: Transaction, path: string): Promise<TargetHide> {
+async function prepareMessageHide(transaction: Transaction, path: string): Promise<PendingHide> {
   const reference = getFirestore().doc(path) as DocumentReference<Stored<Message>>;
   const message = await readDocument(transaction, reference);
   if (!message || message.hidden) return null;
@@ -81,7 +81,7 @@ function prepareTargetHide(
   transaction: Transaction,
   report: Stored<Report>,
   now: Timestamp,
-): Promise<TargetHide> {
+): Promise<PendingHide> {
   switch (report.targetType) {
     case 'post':
       return preparePostHide(transaction, report.targetId);

@@ -11,7 +11,7 @@ import { getSubscriptionPrefixes, type NearbySubscription } from './subscription
 
 export const SUBSCRIPTION_PAGE_SIZE = 200;
 
-export type AnnouncedPost = Pick<
+export type NotifiablePost = Pick<
   Post,
   'profileId' | 'lat' | 'lng' | 'status' | 'filledAt' | 'expiresAt' | 'createdAt'
 >;
@@ -21,7 +21,7 @@ export type SubscriptionCursor = Pick<NearbySubscription, 'eligibleAt' | 'profil
 
 /** Every read of the fan-out. The job reads Firestore, and the benchmark counts reads in memory. */
 export interface NearbyRecipientSource {
-  getPost(postId: string): Promise<AnnouncedPost | undefined>;
+  getPost(postId: string): Promise<NotifiablePost | undefined>;
   getProfile(profileId: string): Promise<Pick<Profile, 'hidden'> | undefined>;
   getProfileAccess(profileId: string): Promise<ProfileAccess | undefined>;
   getBlockList(accountId: string): Promise<BlockList | undefined>;
@@ -48,7 +48,7 @@ export function getSubscriptionCursor({
   return { eligibleAt: eligibleAt.toMillis(), profileId };
 }
 
-function countNotification(
+function recordNotification(
   subscription: Stored<NearbySubscription>,
   postId: string,
   now: EpochMs,
@@ -66,7 +66,7 @@ function countNotification(
 }
 
 /** Subscriptions keep a post's id for one day, so an older post could notify a profile twice. */
-function isAnnounceable(post: AnnouncedPost, now: EpochMs): boolean {
+function isPostNotifiable(post: NotifiablePost, now: EpochMs): boolean {
   return getPostState(post, now) === 'active' && now - post.createdAt < DAY_MS;
 }
 
@@ -92,7 +92,7 @@ async function selectReachableSubscriptions(
     .filter(({ profileId }) => !excludedProfileIds.has(profileId));
 }
 
-/** The page after `cursor`, or null when the post is no longer announced. */
+/** The page after `cursor`, or null when the post is missing, inactive or over a day old. */
 export async function findNearbyRecipients(
   source: NearbyRecipientSource,
   postId: string,
@@ -100,7 +100,7 @@ export async function findNearbyRecipients(
   now: EpochMs,
 ): Promise<NearbyRecipientPage | null> {
   const post = await source.getPost(postId);
-  if (!post || !isAnnounceable(post, now)) return null;
+  if (!post || !isPostNotifiable(post, now)) return null;
 
   const page = await source.findSubscriptions({
     geohashPrefixes: getSubscriptionPrefixes(post),
@@ -113,7 +113,7 @@ export async function findNearbyRecipients(
     .filter(({ notificationTimesByPostId }) => !Object.hasOwn(notificationTimesByPostId, postId))
     .filter((subscription) => calculateDistanceKm(subscription, post) <= subscription.radiusKm);
   const reachable = await selectReachableSubscriptions(source, post.profileId, candidates);
-  const recipients = reachable.map((subscription) => countNotification(subscription, postId, now));
+  const recipients = reachable.map((subscription) => recordNotification(subscription, postId, now));
 
   const lastOfFullPage = page[SUBSCRIPTION_PAGE_SIZE - 1];
   const nextCursor = lastOfFullPage ? getSubscriptionCursor(lastOfFullPage) : null;

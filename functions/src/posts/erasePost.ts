@@ -6,7 +6,7 @@ import { createErasureJob, deleteDocumentPage } from '../jobs/erasureJob';
 import { prepareMediaRelease } from '../media/mediaUsage';
 import { hiddenContents } from '../moderation/hiddenContents';
 
-function deletePageOfPost(collection: Query, postId: string): Promise<boolean> {
+function deletePageByPostId(collection: Query, postId: string): Promise<boolean> {
   return deleteDocumentPage(collection.where('postId', '==', postId));
 }
 
@@ -22,8 +22,8 @@ async function releasePhotos(postId: string, { now }: ServerContext): Promise<bo
 /** Removes what belongs to a deleted post. Its tombstone stays. */
 export const erasePost = createErasureJob({
   photos: releasePhotos,
-  comments: (postId) => deletePageOfPost(collections.comments, postId),
-  interests: (postId) => deletePageOfPost(collections.interests, postId),
-  hiddenContents: (postId) => deletePageOfPost(hiddenContents, postId),
-  notifications: (postId) => deletePageOfPost(collections.notifications, postId),
+  comments: (postId) => deletePageByPostId(collections.comments, postId),
+  interests: (postId) => deletePageByPostId(collections.interests, postId),
+  hiddenContents: (postId) => deletePageByPostId(hiddenContents, postId),
+  notifications: (postId) => deletePageByPostId(collections.notifications, postId),
 });

@@ -5,7 +5,7 @@ const PAGE_SIZE = 50;
 
 /**
  * Erases one page of the blocks that a deleted profile made, and returns whether more may remain.
- * Blocks against the profile stay, because they hold against its whole account.
+ * Blocks against the profile stay, because they apply to its whole account.
  */
 export async function eraseBlocks(profileId: string): Promise<boolean> {
   const page = await blocks.where('blockerProfileId', '==', profileId).limit(PAGE_SIZE).get();

@@ -4,7 +4,7 @@ import { summarizeProfile, type ProfileSummary } from '@domain/profile';
 import { collections, getMessageCollection } from '../core/collections';
 import { readDocument } from '../core/transaction';
 
-type TargetCopy = Pick<Report, 'targetPath' | 'postId'> & { content: ReportedContent };
+type TargetSnapshot = Pick<Report, 'targetPath' | 'postId'> & { content: ReportedContent };
 
 const EMPTY_CONTENT = { title: '', text: '', photos: [], youtubeIds: [] };
 
@@ -16,7 +16,10 @@ async function loadAuthor(transaction: Transaction, id: string): Promise<Profile
   );
 }
 
-async function copyPost(transaction: Transaction, postId: string): Promise<TargetCopy | null> {
+async function readPostSnapshot(
+  transaction: Transaction,
+  postId: string,
+): Promise<TargetSnapshot | null> {
   const reference = collections.posts.doc(postId);
   const post = await readDocument(transaction, reference);
   if (post?.status !== 'active' && post?.status !== 'expired') return null;
@@ -28,10 +31,10 @@ async function copyPost(transaction: Transaction, postId: string): Promise<Targe
   };
 }
 
-async function copyComment(
+async function readCommentSnapshot(
   transaction: Transaction,
   commentId: string,
-): Promise<TargetCopy | null> {
+): Promise<TargetSnapshot | null> {
   const reference = collections.comments.doc(commentId);
   const comment = await readDocument(transaction, reference);
   // A removed comment has no author.
@@ -41,10 +44,10 @@ async function copyComment(
   return { targetPath: reference.path, postId: comment.postId, content };
 }
 
-async function copyProfile(
+async function readProfileSnapshot(
   transaction: Transaction,
   profileId: string,
-): Promise<TargetCopy | null> {
+): Promise<TargetSnapshot | null> {
   const reference = collections.profiles.doc(profileId);
   const profile = await readDocument(transaction, reference);
   if (!profile || profile.hidden) return null;
@@ -58,11 +61,11 @@ async function copyProfile(
   return { targetPath: reference.path, postId: null, content };
 }
 
-async function copyMessage(
+async function readMessageSnapshot(
   transaction: Transaction,
   { id, conversationId }: Extract<ReportTarget, { type: 'message' }>,
   reporterProfileId: string,
-): Promise<TargetCopy | null> {
+): Promise<TargetSnapshot | null> {
   if (!conversationId.split('_').includes(reporterProfileId)) return null;
   const reference = getMessageCollection(conversationId).doc(id);
   const message = await readDocument(transaction, reference);
@@ -73,19 +76,19 @@ async function copyMessage(
 }
 
 /** Null when the target is missing, already removed, or in a conversation of other profiles. */
-export function copyReportTarget(
+export function readTargetSnapshot(
   transaction: Transaction,
   target: ReportTarget,
   reporterProfileId: string,
-): Promise<TargetCopy | null> {
+): Promise<TargetSnapshot | null> {
   switch (target.type) {
     case 'post':
-      return copyPost(transaction, target.id);
+      return readPostSnapshot(transaction, target.id);
     case 'comment':
-      return copyComment(transaction, target.id);
+      return readCommentSnapshot(transaction, target.id);
     case 'profile':
-      return copyProfile(transaction, target.id);
+      return readProfileSnapshot(transaction, target.id);
     case 'message':
-      return copyMessage(transaction, target, reporterProfileId);
+      return readMessageSnapshot(transaction, target, reporterProfileId);
   }
 }

@@ -6,7 +6,7 @@ import { signInCodeSchema } from '@domain/signInCode';
 import { revokeSessions } from '../accounts/revokeSessions';
 import type { PublicContext } from '../core/context';
 import { consumeSignInCode, restoreSignInCode } from './signInCodes';
-import { countRedemption } from './signInQuotas';
+import { consumeRedemptionQuota } from './signInQuotas';
 
 const RANDOM_PASSWORD_BYTES = 48;
 
@@ -31,7 +31,7 @@ export async function redeemSignInCode(
   { email, code: codeText }: ParsedInput<'redeemSignInCode'>,
   context: PublicContext,
 ): CallableResponse<'redeemSignInCode'> {
-  await countRedemption(context);
+  await consumeRedemptionQuota(context);
   const code = signInCodeSchema.safeParse(codeText).data;
   const record = code ? await consumeSignInCode(email, code, context.now) : null;
   if (!record) throw new AppError('SIGN_IN_CODE_INVALID', 'code is wrong, expired or already used');

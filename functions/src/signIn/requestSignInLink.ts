@@ -5,14 +5,14 @@ import type { PublicContext } from '../core/context';
 import { sendMail } from './sendMail';
 import { issueSignInCode } from './signInCodes';
 import { buildSignInMail } from './signInMail';
-import { countLinkRequest } from './signInQuotas';
+import { consumeLinkRequestQuota } from './signInQuotas';
 
 /** Never looks `email` up, so neither the response nor its timing reveals an account. */
 export async function requestSignInLink(
   { email, language }: ParsedInput<'requestSignInLink'>,
   context: PublicContext,
 ): Promise<void> {
-  await countLinkRequest(email, context);
+  await consumeLinkRequestQuota(email, context);
   const code = await issueSignInCode(email, context.now);
   try {
     await sendMail(buildSignInMail({ email, code, language }, context.getConfig()), context);

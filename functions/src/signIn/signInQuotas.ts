@@ -18,22 +18,25 @@ export function getSignInQuota(name: keyof typeof SIGN_IN_RATE_LIMITS, subject =
   return { ...SIGN_IN_RATE_LIMITS[name], key: `signIn_${name}_${hashText(subject)}` };
 }
 
-function countQuotaUse(quotas: Quota[], now: Timestamp): Promise<void> {
+function consumeQuotas(quotas: Quota[], now: Timestamp): Promise<void> {
   return runTransaction(async (transaction) => {
-    const countUse = await prepareQuotaUse(transaction, quotas, now);
-    countUse();
+    const consumeQuota = await prepareQuotaUse(transaction, quotas, now);
+    consumeQuota();
   });
 }
 
-export function countLinkRequest(email: string, { ipAddress, now }: PublicContext): Promise<void> {
+export function consumeLinkRequestQuota(
+  email: string,
+  { ipAddress, now }: PublicContext,
+): Promise<void> {
   const quotas = [
     getSignInQuota('requestByEmail', email),
     getSignInQuota('requestByIpAddress', ipAddress),
     getSignInQuota('requestInTotal'),
   ];
-  return countQuotaUse(quotas, now);
+  return consumeQuotas(quotas, now);
 }
 
-export function countRedemption({ ipAddress, now }: PublicContext): Promise<void> {
-  return countQuotaUse([getSignInQuota('redemptionByIpAddress', ipAddress)], now);
+export function consumeRedemptionQuota({ ipAddress, now }: PublicContext): Promise<void> {
+  return consumeQuotas([getSignInQuota('redemptionByIpAddress', ipAddress)], now);
 }
