@@ -17,7 +17,7 @@ export function subscribeToAccountData(
 ): Unsubscribe {
   const documents = new Map<string, unknown>();
   const subscriptions = new Map<string, Unsubscribe>();
-  let hasSeenAccount = false;
+  let hasLoadedAccount = false;
 
   /** Listens to the document from the first call on. Undefined until it has loaded. */
   function watchDocument<T>(path: string, handleError = onError): T | null | undefined {
@@ -42,11 +42,11 @@ export function subscribeToAccountData(
     const account = watchDocument<Account>(`accounts/${accountId}`, handleAccountError);
     if (account === undefined) return;
     if (account === null) {
-      if (hasSeenAccount) onError(new AppError('ACCOUNT_NOT_FOUND', 'The account was deleted'));
+      if (hasLoadedAccount) onError(new AppError('ACCOUNT_NOT_FOUND', 'The account was deleted'));
       else onData(null);
       return;
     }
-    hasSeenAccount = true;
+    hasLoadedAccount = true;
 
     const blockList = watchDocument<BlockList>(`blockLists/${accountId}`);
     const profiles = account.profileIds.map((id) => watchDocument<Profile>(`profiles/${id}`));

@@ -6,14 +6,14 @@ import { useConfirmation } from './useConfirmation';
 /** Asks before the screen closes while `hasUnsavedChanges` is true. */
 export function useDiscardConfirmation(
   hasUnsavedChanges: boolean,
-  question: { title: string; message: string },
+  prompt: { title: string; message: string },
 ): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmAction = useConfirmation();
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
     confirmAction({
-      ...question,
+      ...prompt,
       actionLabel: t('common.discard'),
       onConfirm: () => navigation.dispatch(data.action),
     }),

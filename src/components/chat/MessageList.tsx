@@ -40,7 +40,7 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
   const hasSpinner = list.hasNextPage && !list.isNextPageError;
   return (
     <>
-      <View style={[styles.rule, isScrolled && styles.visibleRule]} />
+      <View style={[styles.divider, isScrolled && styles.visibleDivider]} />
       <LegendList
         ref={listRef}
         testID="message-list"
@@ -80,7 +80,7 @@ export default function MessageList({ list, listRef, onOpenMenu }: Props): React
 
 const useStyles = createThemedStyles((colors) => ({
   list: { flex: 1 },
-  rule: { height: 1 },
-  visibleRule: { backgroundColor: colors.outlineVariant },
+  divider: { height: 1 },
+  visibleDivider: { backgroundColor: colors.outlineVariant },
   scrollButton: { position: 'absolute', bottom: spacing.md },
 }));

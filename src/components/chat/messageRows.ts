@@ -2,8 +2,8 @@ import type { Message } from '@domain/chat';
 import type { OutboxMessage } from '@domain/outbox';
 import { MINUTE_MS, type EpochMs } from '@domain/time';
 
-/** One sender's messages with at most this pause between them share one time caption. */
-const MAX_GROUP_PAUSE_MS = 5 * MINUTE_MS;
+/** One sender's messages with at most this interval between them share one time caption. */
+const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 type MessageContent = {
   id: string;
@@ -59,7 +59,7 @@ function isOnLaterDay(message: MessageContent, previous: MessageContent): boolea
 function continuesGroup(message: MessageContent, previous: MessageContent): boolean {
   return (
     message.isOwn === previous.isOwn &&
-    message.time - previous.time <= MAX_GROUP_PAUSE_MS &&
+    message.time - previous.time <= MAX_GROUP_INTERVAL_MS &&
     !isOnLaterDay(message, previous)
   );
 }

@@ -31,7 +31,7 @@ export default function DraftEditor({
   const kind = getDraftKind(draft);
 
   /** A post has at most one pending edit, whereas an unpublished draft stays in the list. */
-  function startOver(): void {
+  function resetDraft(): void {
     if (draft.editedPost) confirmDiscard(draft, () => setDraft(createDraft()));
     else setDraft(createDraft());
   }
@@ -40,7 +40,7 @@ export default function DraftEditor({
     <Banner
       icon="draft"
       title={t(`composer.${kind}.restored`)}
-      action={{ label: t(`composer.${kind}.startOver`), onPress: startOver }}
+      action={{ label: t(`composer.${kind}.startOver`), onPress: resetDraft }}
     />
   );
   return <PostForm key={draft.id} initialDraft={draft} author={author} notice={notice} />;

@@ -12,7 +12,11 @@ import BlockedTermRow from './BlockedTermRow';
 
 const ROW_HEIGHT = 54;
 
-export default function BlockedTermsList({ segments }: { segments: ReactNode }): ReactElement {
+export default function BlockedTermsList({
+  segmentControl,
+}: {
+  segmentControl: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const terms = useBlockedTerms();
   return (
@@ -21,7 +25,7 @@ export default function BlockedTermsList({ segments }: { segments: ReactNode }):
       subtitle={t('safety.moderation.termsSubtitle')}
       listHeader={
         <>
-          {segments}
+          {segmentControl}
           <BlockedTermForm />
         </>
       }

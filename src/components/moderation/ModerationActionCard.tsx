@@ -26,9 +26,9 @@ const DECISION_TAGS = {
   suspend: { tone: 'error', icon: 'block' },
 } as const;
 
-type BylineProps = { event: 'decidedBy' | 'undoneBy'; profileId: string; time: EpochMs };
+type AttributionProps = { event: 'decidedBy' | 'undoneBy'; profileId: string; time: EpochMs };
 
-function ModeratorByline({ event, profileId, time }: BylineProps): ReactElement {
+function ModeratorAttribution({ event, profileId, time }: AttributionProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeAge } = useFormatters();
   const { data: moderator } = useUnfilteredProfile(profileId);
@@ -75,14 +75,14 @@ export default function ModerationActionCard({
       </View>
       {isPending && <ProfileRowsSkeleton rowCount={1} />}
       {report && <ReportedContentView content={report.content} numberOfLines={2} />}
-      <View style={styles.bylines}>
-        <ModeratorByline
+      <View style={styles.attributions}>
+        <ModeratorAttribution
           event="decidedBy"
           profileId={action.moderatorProfileId}
           time={action.createdAt}
         />
         {isUndone && (
-          <ModeratorByline event="undoneBy" profileId={undoneByProfileId} time={undoneAt} />
+          <ModeratorAttribution event="undoneBy" profileId={undoneByProfileId} time={undoneAt} />
         )}
       </View>
       <ButtonRow>
@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  bylines: { gap: 2, paddingVertical: spacing.md },
+  attributions: { gap: 2, paddingVertical: spacing.md },
 });

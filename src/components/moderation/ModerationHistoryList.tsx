@@ -7,16 +7,19 @@ import { useModerationHistory } from '@/hooks/moderation/moderationQueries';
 import { spacing } from '@/theme/spacing';
 import ModerationActionCard from './ModerationActionCard';
 
-type Props = { segments: ReactNode; onShowQueue: () => void };
+type Props = { segmentControl: ReactNode; onShowQueue: () => void };
 
-export default function ModerationHistoryList({ segments, onShowQueue }: Props): ReactElement {
+export default function ModerationHistoryList({
+  segmentControl,
+  onShowQueue,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const history = useModerationHistory();
   return (
     <ListScreen
       title={t('safety.moderation.title')}
       subtitle={t('safety.moderation.historySubtitle')}
-      listHeader={segments}
+      listHeader={segmentControl}
       list={history}
       getItemKey={({ id }) => id}
       renderItem={(action) => <ModerationActionCard action={action} />}

@@ -7,16 +7,16 @@ import { useReportQueue } from '@/hooks/moderation/moderationQueries';
 import { spacing } from '@/theme/spacing';
 import ReportGroupCard from './ReportGroupCard';
 
-type Props = { segments: ReactNode; onShowHistory: () => void };
+type Props = { segmentControl: ReactNode; onShowHistory: () => void };
 
-export default function ReportQueueList({ segments, onShowHistory }: Props): ReactElement {
+export default function ReportQueueList({ segmentControl, onShowHistory }: Props): ReactElement {
   const { t } = useTranslation();
   const queue = useReportQueue();
   return (
     <ListScreen
       title={t('safety.moderation.title')}
       subtitle={t('safety.moderation.queueSubtitle')}
-      listHeader={segments}
+      listHeader={segmentControl}
       list={queue}
       getItemKey={([report]) => report.targetPath}
       renderItem={(reports) => <ReportGroupCard reports={reports} />}

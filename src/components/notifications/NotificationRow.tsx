@@ -38,12 +38,12 @@ export default function NotificationRow({ notification }: Props): ReactElement {
   const markNotificationRead = useMarkNotificationRead();
 
   const { kind, targetType, read: isRead, createdAt } = notification;
-  const isGone = (targetType === 'profile' ? actor : target) === null;
-  const goneMessage = t(`notifications.gone.${targetType}`);
+  const isTargetRemoved = (targetType === 'profile' ? actor : target) === null;
+  const removalMessage = t(`notifications.gone.${targetType}`);
 
   function openTarget(): void {
     markNotificationRead(notification);
-    if (isGone) showToast(goneMessage);
+    if (isTargetRemoved) showToast(removalMessage);
     else router.navigate(getNotificationPath(notification));
   }
 
@@ -56,7 +56,7 @@ export default function NotificationRow({ notification }: Props): ReactElement {
   }
 
   const title = describeNotification(notification, actor, t);
-  const excerpt = isGone ? goneMessage : target?.excerpt;
+  const excerpt = isTargetRemoved ? removalMessage : target?.excerpt;
   const age = formatRelativeAge(createdAt);
   const unreadLabel = isRead ? null : t('notifications.unread');
   const accentColor = isRead ? 'onSurfaceVariant' : 'primary';

@@ -36,9 +36,9 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
   const isOwnAccount = useIsOwnProfile(post.profileId);
   const state = getPostState(post, now);
   const inactiveReason = getInactiveReason(post, now);
-  const daysLeft = Math.ceil((post.expiresAt - now) / DAY_MS);
+  const remainingDayCount = Math.ceil((post.expiresAt - now) / DAY_MS);
   // Beside an event's date, a reader would take it for a countdown to the event.
-  const hasDaysLeft = !inactiveReason && (isOwnAccount || post.eventAt === null);
+  const hasCountdown = !inactiveReason && (isOwnAccount || post.eventAt === null);
   // The distance label is the city itself for a post that has only a city.
   const authorDetails = removeDuplicates([
     t(`catalog.profileType.${post.author.type}`),
@@ -52,7 +52,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
       <View style={styles.heading}>
         <AppText variant="label" color="primary">
           {t(`catalog.postCategory.${post.category}`)}
-          {hasDaysLeft && ` · ${t('posts.daysLeft', { count: daysLeft })}`}
+          {hasCountdown && ` · ${t('posts.daysLeft', { count: remainingDayCount })}`}
         </AppText>
         <AppText role="heading" variant="title">
           {post.title}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from '@domain/catalog';
 import ActionMenuSheet from '@/components/ui/ActionMenuSheet';
 import ListRow from '@/components/ui/ListRow';
-import { chosenLanguageEntry } from '@/hooks/settings/useLanguage';
+import { selectedLanguageEntry } from '@/hooks/settings/useLanguage';
 import { useLocalValue } from '@/hooks/storage/useLocalValue';
 
 export default function LanguageRow(): ReactElement {
   const { t } = useTranslation();
-  const [chosenLanguage, chooseLanguage] = useLocalValue(chosenLanguageEntry);
+  const [selectedLanguage, setSelectedLanguage] = useLocalValue(selectedLanguageEntry);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   function getLabel(language: Language | null): string {
@@ -20,7 +20,7 @@ export default function LanguageRow(): ReactElement {
       <ListRow
         icon="language"
         title={t('settings.language')}
-        value={getLabel(chosenLanguage)}
+        value={getLabel(selectedLanguage)}
         onPress={() => setIsMenuVisible(true)}
       />
       <ActionMenuSheet
@@ -29,8 +29,8 @@ export default function LanguageRow(): ReactElement {
         title={t('settings.language')}
         actions={[null, ...LANGUAGES].map((language) => ({
           label: getLabel(language),
-          isSelected: language === chosenLanguage,
-          onPress: () => chooseLanguage(language),
+          isSelected: language === selectedLanguage,
+          onPress: () => setSelectedLanguage(language),
         }))}
       />
     </>

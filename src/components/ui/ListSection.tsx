@@ -8,7 +8,7 @@ import SectionLabel from './SectionLabel';
 
 type Props = { title?: string; hint?: string; children: ReactNode };
 
-/** A labelled card with a rule between its direct children. */
+/** A labelled card with a divider between its direct children. */
 export default function ListSection({ title, hint, children }: Props): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children);

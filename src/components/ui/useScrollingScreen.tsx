@@ -13,7 +13,7 @@ import type { ScreenFrameOptions } from './ScreenFrame';
 import ScreenTitle from './ScreenTitle';
 import { useTabBarInset } from './tabBarLayout';
 
-/** The scroll offset, in points, above which each header variant shows its title and rule. */
+/** The scroll offset, in points, above which each header variant shows its title and divider. */
 const COLLAPSE_OFFSETS = { large: 36, compact: 4, floating: 96 };
 
 export type ScrollingScreenOptions = ScreenFrameOptions & {

@@ -7,10 +7,10 @@ import { getDraftKind, type PostDraft } from '@/services/drafts/postDraft';
 export function useConfirmDiscardDraft(): (draft: PostDraft, onDiscarded?: () => void) => void {
   const { t } = useTranslation();
   const services = useServices();
-  const confirm = useConfirmation();
+  const confirmAction = useConfirmation();
   return (draft, onDiscarded) => {
     const kind = getDraftKind(draft);
-    confirm({
+    confirmAction({
       title: t(`composer.${kind}.discardTitle`),
       message: t(`composer.${kind}.discardMessage`),
       actionLabel: t('common.discard'),

@@ -16,7 +16,7 @@ const GROUP_ORDER: ProfileGroup[] = ['musician', 'band', 'business'];
 type MapMarkers = {
   markers: MapMarker[];
   /** The profiles that have a marker of their own, whose id is the profile's. */
-  markedProfiles: Profile[];
+  unclusteredProfiles: Profile[];
   clusters: Cluster<Profile>[];
 };
 
@@ -75,7 +75,7 @@ export function useMapMarkers(profiles: Profile[], zoom: number): MapMarkers {
   const markers = separateClusters(profileMarkers, clusterMarkers, zoom);
   return {
     markers: markers.sort((first, second) => (first.id < second.id ? -1 : 1)),
-    markedProfiles: [...ownProfiles, ...singleItems],
+    unclusteredProfiles: [...ownProfiles, ...singleItems],
     clusters,
   };
 }

@@ -16,7 +16,7 @@ const ZOOM_STEP = 0.25;
 
 type MapViewport = {
   /** The region that the camera returns to. */
-  homeRegion: MapRegion;
+  defaultRegion: MapRegion;
   /** The camera's zoom, rounded to ZOOM_STEP. */
   zoom: number;
   search: MapSearchState;
@@ -30,15 +30,15 @@ export function useMapViewport(): MapViewport {
   const { width } = useWindowDimensions();
   const area = useSearchArea();
   const areaResult = useMapSearch().result;
-  const homeRegion = getRegionAroundCircle(areaResult ? getResultArea(areaResult) : area);
+  const defaultRegion = getRegionAroundCircle(areaResult ? getResultArea(areaResult) : area);
 
-  const [visibleRegion, setVisibleRegion] = useState(homeRegion);
+  const [visibleRegion, setVisibleRegion] = useState(defaultRegion);
   const visibleArea = getCircleAroundRegion(useDebouncedValue(visibleRegion));
   const isFollowingCamera = areaResult?.isTruncated && intersectsCircle(area, visibleArea);
   const search = useMapSearch(isFollowingCamera ? visibleArea : undefined);
 
   return {
-    homeRegion,
+    defaultRegion,
     zoom: Math.round(getRegionZoom(visibleRegion, width) / ZOOM_STEP) * ZOOM_STEP,
     search,
     hasOmittedMatches: !!search.result && !isCompleteWithin(search.result, visibleArea),

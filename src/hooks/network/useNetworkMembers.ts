@@ -24,14 +24,14 @@ export function useNetworkMembers(listName: keyof ProfileNetwork | null): ListSt
   const rowCount = rowCounts[listId] ?? PAGE_SIZE;
 
   const memberIds = listName && network.data ? network.data[listName] : [];
-  const shownIds = memberIds.slice(-rowCount).reverse();
+  const visibleIds = memberIds.slice(-rowCount).reverse();
   const lookups = useQueries({
-    queries: shownIds.map((id) => ({
+    queries: visibleIds.map((id) => ({
       ...getProfileQueryOptions(firestore, id),
       enabled: isFocused,
     })),
   });
-  const items = shownIds.flatMap((id, index) => {
+  const items = visibleIds.flatMap((id, index) => {
     const profile = lookups[index]?.data;
     return profile === undefined ? [] : { id, profile };
   });

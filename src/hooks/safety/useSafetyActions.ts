@@ -18,7 +18,7 @@ type SafetyActions = {
 export function useSafetyActions(): SafetyActions {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const hasSeveralProfiles = useAccountData().profiles.length > 1;
+  const hasMultipleProfiles = useAccountData().profiles.length > 1;
   const ownName = useActiveProfile().name;
   const isOnline = useIsOnline();
   const changeBlock = useChangeBlock();
@@ -32,7 +32,7 @@ export function useSafetyActions(): SafetyActions {
         changeBlock({ target, action });
       },
     });
-    const blockButtons = hasSeveralProfiles
+    const blockButtons = hasMultipleProfiles
       ? [
           buildButton(t('safety.block.forThisProfile'), 'block'),
           buildButton(t('safety.block.forAllProfiles'), 'blockForAllProfiles'),

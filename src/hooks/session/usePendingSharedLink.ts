@@ -7,18 +7,19 @@ import type { Session } from '@/contexts/SessionContext';
 /** The route guards drop a shared link that arrives before sign-in. This opens it afterwards. */
 export function usePendingSharedLink(status: Session['status']): void {
   const url = useLinkingURL();
-  const lastSeenUrl = useRef<string | null>(null);
-  const pendingPath = useRef<string | null>(null);
+  const previousUrlRef = useRef<string | null>(null);
+  const pendingPathRef = useRef<string | null>(null);
 
   useEffect(() => {
     if (status === 'loading' || status === 'failed') return;
-    if (url && url !== lastSeenUrl.current) {
-      lastSeenUrl.current = url;
-      if (status !== 'ready') pendingPath.current = findSharedItemPath(url) ?? pendingPath.current;
+    if (url && url !== previousUrlRef.current) {
+      previousUrlRef.current = url;
+      if (status !== 'ready')
+        pendingPathRef.current = findSharedItemPath(url) ?? pendingPathRef.current;
     }
-    if (status === 'ready' && pendingPath.current) {
-      router.navigate(pendingPath.current);
-      pendingPath.current = null;
+    if (status === 'ready' && pendingPathRef.current) {
+      router.navigate(pendingPathRef.current);
+      pendingPathRef.current = null;
     }
   }, [url, status]);
 }

@@ -11,16 +11,16 @@ import { getLocaleLanguage } from '@/i18n';
 import type { LocalEntry } from '@/services/localStore';
 
 /** Null follows the device. */
-export const chosenLanguageEntry: LocalEntry<Language | null> = {
+export const selectedLanguageEntry: LocalEntry<Language | null> = {
   key: 'language',
   schema: z.enum(LANGUAGES).nullable(),
   defaultValue: null,
 };
 
 export function useLanguage(): Language {
-  const [chosenLanguage] = useLocalValue(chosenLanguageEntry);
+  const [selectedLanguage] = useLocalValue(selectedLanguageEntry);
   const [deviceLocale] = useLocales();
-  return chosenLanguage ?? getLocaleLanguage(deviceLocale);
+  return selectedLanguage ?? getLocaleLanguage(deviceLocale);
 }
 
 /** Applies the language to the translations and records it on the account. Mount it once. */

@@ -23,11 +23,11 @@ export default function ProfileMapScreen(): ReactElement {
   const { width } = useWindowDimensions();
   const insets = { top: useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT, bottom: useTabBarInset() };
   const { center, radiusKm, locateDevice } = useSearchArea();
-  const { homeRegion, zoom, search, hasOmittedMatches, setVisibleRegion } = useMapViewport();
-  const { markers, markedProfiles, clusters } = useMapMarkers(search.profiles, zoom);
+  const { defaultRegion, zoom, search, hasOmittedMatches, setVisibleRegion } = useMapViewport();
+  const { markers, unclusteredProfiles, clusters } = useMapMarkers(search.profiles, zoom);
 
   const [selectedMarkerId, setSelectedMarkerId] = useState<string>();
-  const selectedProfile = markedProfiles.find(({ id }) => id === selectedMarkerId);
+  const selectedProfile = unclusteredProfiles.find(({ id }) => id === selectedMarkerId);
   const [listedProfiles, setListedProfiles] = useState<Profile[]>([]);
   const [isClusterSheetVisible, setIsClusterSheetVisible] = useState(false);
 
@@ -49,7 +49,7 @@ export default function ProfileMapScreen(): ReactElement {
 
   function handleLocate(): void {
     // The search centre may stay the same, and then `region` alone would not undo a pan.
-    mapRef.current?.showRegion(homeRegion);
+    mapRef.current?.showRegion(defaultRegion);
     locateDevice();
   }
 
@@ -57,7 +57,7 @@ export default function ProfileMapScreen(): ReactElement {
     <View style={styles.fill}>
       <MapView
         ref={mapRef}
-        region={homeRegion}
+        region={defaultRegion}
         markers={markers}
         selectedMarkerId={selectedMarkerId}
         radiusCircle={{ center, radiusKm }}

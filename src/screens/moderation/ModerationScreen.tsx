@@ -14,14 +14,26 @@ export default function ModerationScreen(): ReactElement {
     value,
     label: t(`safety.moderation.segment.${value}`),
   }));
-  const segments = <SegmentedControl options={options} value={segment} onChange={setSegment} />;
+  const segmentControl = (
+    <SegmentedControl options={options} value={segment} onChange={setSegment} />
+  );
 
   switch (segment) {
     case 'queue':
-      return <ReportQueueList segments={segments} onShowHistory={() => setSegment('history')} />;
+      return (
+        <ReportQueueList
+          segmentControl={segmentControl}
+          onShowHistory={() => setSegment('history')}
+        />
+      );
     case 'history':
-      return <ModerationHistoryList segments={segments} onShowQueue={() => setSegment('queue')} />;
+      return (
+        <ModerationHistoryList
+          segmentControl={segmentControl}
+          onShowQueue={() => setSegment('queue')}
+        />
+      );
     case 'terms':
-      return <BlockedTermsList segments={segments} />;
+      return <BlockedTermsList segmentControl={segmentControl} />;
   }
 }

@@ -17,10 +17,10 @@ export default function AccountSettingsScreen(): ReactElement {
   const { account } = useAccountData();
   const { name } = useActiveProfile();
   const signOut = useSignOut();
-  const askConfirmation = useConfirmation();
+  const confirmAction = useConfirmation();
 
   function confirmSignOut(): void {
-    askConfirmation({
+    confirmAction({
       title: t('settings.signOutTitle'),
       message: t('settings.signOutMessage'),
       actionLabel: t('shell.signOut'),

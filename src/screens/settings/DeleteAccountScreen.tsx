@@ -20,7 +20,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const { api } = useServices();
   const isOnline = useIsOnline();
   const signOut = useSignOut();
-  const askConfirmation = useConfirmation();
+  const confirmAction = useConfirmation();
   const getErrorMessage = useErrorMessage();
 
   async function deleteAccount(): Promise<void> {
@@ -35,7 +35,7 @@ export default function DeleteAccountScreen(): ReactElement {
   });
 
   function confirmDeletion(): void {
-    askConfirmation({
+    confirmAction({
       title: t('settings.deletion.confirmTitle'),
       message: t('settings.deletion.confirmMessage'),
       actionLabel: t('common.delete'),
