@@ -25,7 +25,7 @@ import AuthorActions from './AuthorActions';
 import PostEventDate from './PostEventDate';
 import PostStateBanner from './PostStateBanner';
 import SeekingTags from './SeekingTags';
-import VisitorActions from './VisitorActions';
+import ViewerActions from './ViewerActions';
 
 export default function PostContent({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export default function PostContent({ post }: { post: Post }): ReactElement {
           onPress={() => router.navigate(`/profile/${post.profileId}`)}
         />
       </View>
-      {!isOwnAccount && <VisitorActions post={post} isActive={state === 'active'} />}
+      {!isOwnAccount && <ViewerActions post={post} isActive={state === 'active'} />}
       {post.body !== '' && <LinkedText selectable text={post.body} />}
       <SeekingTags post={post} />
       {post.youtubeIds.length > 0 && (

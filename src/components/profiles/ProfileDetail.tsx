@@ -17,9 +17,9 @@ import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
 import { useShareLink } from '@/hooks/useShareLink';
 import { spacing } from '@/theme/spacing';
 import ProfileActions from './ProfileActions';
-import ProfileFacts from './ProfileFacts';
 import ProfileHeading from './ProfileHeading';
 import ProfileHero from './ProfileHero';
+import ProfileInfoSections from './ProfileInfoSections';
 import ProfileTags from './ProfileTags';
 import ProfileVisibilityBanner from './ProfileVisibilityBanner';
 
@@ -63,7 +63,7 @@ export default function ProfileDetail({ profile }: { profile: Profile }): ReactE
           <VideoThumbnails youtubeIds={youtubeIds} />
         </View>
       )}
-      <ProfileFacts profile={profile} />
+      <ProfileInfoSections profile={profile} />
       <SectionLabel
         label={
           isPostCountKnown

@@ -6,7 +6,7 @@ import type { Post } from '@domain/post';
 import UnsentDraftBanner from '@/components/composer/UnsentDraftBanner';
 import AgendaEntry from '@/components/feed/AgendaEntry';
 import FeedEmptyView from '@/components/feed/FeedEmptyView';
-import LoadOlderPosts from '@/components/feed/LoadOlderPosts';
+import FeedPagingFooter from '@/components/feed/FeedPagingFooter';
 import OutdatedFeedBanner from '@/components/feed/OutdatedFeedBanner';
 import PostCard from '@/components/feed/PostCard';
 import NotificationBell from '@/components/notifications/NotificationBell';
@@ -91,7 +91,7 @@ export default function FeedScreen(): ReactElement {
       estimatedItemSize={ESTIMATED_CARD_HEIGHT}
       skeleton={isAgenda ? <TimelineSkeleton /> : <PostCardsSkeleton />}
       emptyView={!feed.isPagingPaused && <FeedEmptyView segment={segment} filter={filter} />}
-      listFooter={<LoadOlderPosts feed={feed} isAgenda={isAgenda} />}
+      listFooter={<FeedPagingFooter feed={feed} isAgenda={isAgenda} />}
     />
   );
 }

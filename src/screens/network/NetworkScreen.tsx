@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProfileNetwork } from '@domain/connection';
 import type { Post } from '@domain/post';
-import LoadOlderPosts from '@/components/feed/LoadOlderPosts';
+import FeedPagingFooter from '@/components/feed/FeedPagingFooter';
 import OutdatedFeedBanner from '@/components/feed/OutdatedFeedBanner';
 import ConnectionRow from '@/components/network/ConnectionRow';
 import NetworkEmptyView from '@/components/network/NetworkEmptyView';
@@ -74,7 +74,7 @@ export default function NetworkScreen(): ReactElement {
       getItemKey={(item) => item.id}
       skeleton={isActivity ? <TimelineSkeleton /> : <ProfileRowsSkeleton />}
       emptyView={!(isActivity && activity.isPagingPaused) && <NetworkEmptyView segment={segment} />}
-      listFooter={isActivity && <LoadOlderPosts feed={activity} />}
+      listFooter={isActivity && <FeedPagingFooter feed={activity} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { spacing } from '@/theme/spacing';
 type Props = { feed: FeedState; isAgenda?: boolean };
 
 /** The end of a feed whose paging is paused. The list itself shows a page loading or failing. */
-export default function LoadOlderPosts({ feed, isAgenda = false }: Props): ReactElement | null {
+export default function FeedPagingFooter({ feed, isAgenda = false }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!feed.isPagingPaused || feed.isLoadingNextPage || feed.isNextPageError) return null;
   return (

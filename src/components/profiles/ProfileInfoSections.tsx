@@ -16,7 +16,7 @@ function buildDirectionsUrl({ lat, lng }: Coordinates): string {
 }
 
 /** When a musician or band is free, or how to visit a business. */
-export default function ProfileFacts({ profile }: { profile: Profile }): ReactElement {
+export default function ProfileInfoSections({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { availableDays, isSubstitute, openingHours, address } = profile;

@@ -15,7 +15,7 @@ import { useOpenWhatsApp } from '@/hooks/useOpenWhatsApp';
 
 type Props = { post: Post; isActive: boolean };
 
-export default function VisitorActions({ post, isActive }: Props): ReactElement {
+export default function ViewerActions({ post, isActive }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useServices();
   const profileId = useActiveProfile().id;
