@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Message } from './chat';
 
-/** Released versions have stored this format on devices, so a new field needs a default. */
+/** Devices store this format, so a new field needs a default. */
 export const outboxMessageSchema = z.object({
   /** Becomes the message's id, so a retry cannot duplicate it. */
   id: z.string(),

@@ -16,7 +16,7 @@ import type { Profile } from '@domain/profile';
 import { fetchDocuments } from './firestoreReads';
 
 const PAGE_SIZE = 20;
-/** The index matches one term. While the other terms leave fewer results, the search reads on. */
+/** The index matches one term. Paging continues until this many profiles match all terms. */
 const MIN_RESULT_COUNT = 5;
 const MAX_PAGE_COUNT = 5;
 

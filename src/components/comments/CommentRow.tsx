@@ -32,7 +32,7 @@ export default function CommentRow({ comment, isHighlighted, onReply }: Props): 
   const { id: commentId, profileId, mentions, mentionHandles } = comment;
   const author = useProfile(profileId).data;
   const isOwnComment = useIsOwnProfile(profileId);
-  // The listener for removed comments then takes the row away.
+  // The listener for removed comments then removes the row.
   const deletion = useMutation({
     mutationFn: () => api.deleteComment({ profileId, commentId }),
     onSuccess: () => refreshPost(comment.postId),

@@ -11,7 +11,7 @@ import { describeMusic } from './describeProfile';
 
 type Props = {
   profile: Profile;
-  /** Shows the handle and city, which tell namesakes apart, in place of the music and distance. */
+  /** Shows the handle and city, which distinguish equal names, instead of the music and distance. */
   isNameSearch?: boolean;
   onPress: (profile: Profile) => void;
 };

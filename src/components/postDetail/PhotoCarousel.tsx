@@ -19,7 +19,7 @@ const SWIPE_THRESHOLD = 10;
 
 type Props = { postId: string; photos: string[]; thumbnailUrl: string | null };
 
-/** Leaves vertical drags to the list around the carousel. */
+/** Ignores vertical drags, which the parent list handles. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }

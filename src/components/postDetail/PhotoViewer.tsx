@@ -17,7 +17,7 @@ import ZoomablePhoto from './ZoomablePhoto';
 
 type Props = { photos: string[]; initialIndex: number };
 
-/** Leaves two fingers to the pinch. */
+/** Ignores two-finger gestures, which ZoomablePhoto's pinch handles. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
   gesture.maxPointers(1);
 }

@@ -33,6 +33,7 @@ export default function YouTubeLinksField<TValues extends FieldValues, TOutput>(
     fieldState: { error },
   } = useController({ control, name });
   const links: string[] = value;
+  // `error` is an array of link errors, and `get` accepts only an object as its root.
   const errorMessages = links.map((_, index) =>
     getValidationMessage(get({ error }, `error.${index}.message`)),
   );

@@ -1,4 +1,4 @@
-// Released versions have stored values under these keys, so keys and formats must stay readable.
+// Devices store values under these keys, so keys and formats must stay backward compatible.
 import { z } from 'zod';
 import { outboxMessageSchema, type OutboxMessage } from '@domain/outbox';
 import type { LocalEntry } from '@/services/localStore';

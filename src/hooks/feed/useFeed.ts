@@ -48,7 +48,7 @@ export function useFeed(segment: FeedSegment, filter: FeedFilter, isEnabled = tr
     fetchPage: (cursor) => fetchFeedPage(firestore, { scope, category }, cursor, matchesFilter),
     isListed: (post, now) => isPostCurrent(post, now) && matchesFilter(post),
     isEnabled: isEnabled && hasScope,
-    // Offline, the posts of the previous search area are better than none.
+    // Offline, no other posts can load, so the saved posts are listed whatever their scope.
     fallbackPosts: sortFeedItems(
       getFeedOrder(category),
       savedPosts.filter((post) => !isOnline || isPostInScope(post, scope)),

@@ -13,7 +13,7 @@ import type { LocalEntry } from '@/services/localStore';
 import { useCityIndex } from './cityIndexQueries';
 import { useDeviceArea } from './useDeviceArea';
 
-/** Within this distance the profile's city names the area, so the city list need not load. */
+/** Within this distance `cityName` is the profile's city, so the city list need not load. */
 const SAME_CITY_DISTANCE_KM = 10;
 
 const radiusEntry: LocalEntry<number> = {

@@ -68,7 +68,7 @@ export function useMapMarkers(profiles: Profile[], zoom: number): MapMarkers {
     ...removeCoveredMarkers(ownMarkers, zoom),
     ...singleItems.map((profile) => buildProfileMarker(profile, t)),
   ];
-  // The largest cluster gets the first choice of position.
+  // separateClusters shifts later clusters away from earlier ones, so the largest comes first.
   const clusterMarkers = [...clusters]
     .sort((first, second) => second.members.length - first.members.length)
     .map((cluster) => buildClusterMarker(cluster, t));

@@ -21,7 +21,7 @@ function getNetworkKey(profileId: string): readonly unknown[] {
 
 /**
  * The active profile's network without blocked profiles. Pending changes are applied over the
- * server's data, so a change shows at once, outlasts other snapshots and is gone if it fails.
+ * server's data, so a change shows at once, persists across snapshots and reverts if it fails.
  */
 export function useNetwork(): LoadState<ProfileNetwork> {
   const { firestore } = useServices();

@@ -31,7 +31,7 @@ export function getPostQueryOptions(
   });
 }
 
-/** A null `post` takes the row out. */
+/** A null `post` removes the row. */
 function replaceListedPost(queryClient: QueryClient, postId: string, post: Post | null): void {
   for (const { queryKey, state } of queryClient
     .getQueryCache()
@@ -42,7 +42,7 @@ function replaceListedPost(queryClient: QueryClient, postId: string, post: Post 
       ...page,
       items: page.items.flatMap((item) => (item.id === postId ? (post ?? []) : item)),
     }));
-    // The rest of the list is no fresher than before.
+    // setQueryData clears `isInvalidated`, so a timestamp of 1 ms keeps such a list stale.
     const updatedAt = state.isInvalidated ? 1 : state.dataUpdatedAt;
     queryClient.setQueryData(queryKey, { ...list, pages }, { updatedAt });
   }

@@ -89,7 +89,7 @@ export function usePostList<Cursor>({
   const list = useInfiniteListState(query, listedPosts, reloadFirstPage);
   return {
     ...list,
-    // Below `fallbackPosts`, the spinner says that more may follow.
+    // Below `fallbackPosts`, the spinner indicates that more may follow.
     isLoadingNextPage: list.isLoadingNextPage || (query.isLoading && listedPosts.length > 0),
     firstPagePosts: pages?.[0]?.items,
     isBudgetExhausted: pages?.at(-1)?.isBudgetExhausted ?? false,

@@ -47,7 +47,7 @@ function saveQueryCache(queryClient: QueryClient, localStore: LocalStore): void 
       countsByResource.set(resource, count);
       return count <= MAX_QUERIES_PER_RESOURCE;
     })
-    // A refresh that failed offline must not take the last good data with it.
+    // A query whose refetch failed still has data, which must be restored without the error.
     .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
   localStore.write(cacheEntry, { version: CACHE_VERSION, queries: recentQueries });
 }

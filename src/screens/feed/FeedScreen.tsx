@@ -33,7 +33,7 @@ export default function FeedScreen(): ReactElement {
   const filters = listFeedFilters(useActiveProfile().type);
   const [segment, setSegment] = useState<FeedSegment>('nearby');
   const [selectedFilter, setSelectedFilter] = useState<FeedFilter>('all');
-  // A switch of profile can take the selected chip away.
+  // After a profile switch, `filters` may not include `selectedFilter`.
   const filter = filters.includes(selectedFilter) ? selectedFilter : 'all';
   const isAgenda = filter === 'gig_event';
   const feed = useFeed(segment, filter);

@@ -20,7 +20,7 @@ export function createMmkvStorage(): KeyValueStorage {
   };
 }
 
-/** An MMKV instance of its own, so that clearing the app's data leaves the session alone. */
+/** A separate MMKV instance, so that clearing the app's data does not clear the session. */
 export function createMmkvAuthPersistence(): Persistence {
   const mmkv = new MMKVLoader().withInstanceID('auth').initialize();
   return getReactNativePersistence({
