@@ -5,7 +5,7 @@ import { getNotificationId } from '@domain/notification';
 import { getInterestId } from '@domain/post';
 import { collections } from '../core/collections';
 import type { AccountContext } from '../core/context';
-import { readDocument, runTransaction } from '../core/transaction';
+import { deferError, readDocument, runTransaction, type PendingWrite } from '../core/transaction';
 import {
   notifyRecipient,
   sendPushes,
@@ -14,14 +14,12 @@ import {
 } from '../notifications/notify';
 import { loadReachablePost, requireActivePost, type PostRequest } from './loadPost';
 
-async function addInterest(
+async function prepareInterest(
   transaction: Transaction,
   { profileId, postId }: PostRequest,
   { account, now }: AccountContext,
-): Promise<Delivery[]> {
+): Promise<PendingWrite<Delivery[]>> {
   const interestId = getInterestId(postId, profileId);
-  if (await readDocument(transaction, collections.interests.doc(interestId))) return [];
-
   const { post, author } = await loadReachablePost(transaction, { profileId, postId });
   if (author.accountId === account.id) {
     throw new AppError('CANNOT_SHOW_INTEREST', `Post ${postId} belongs to the caller's account`);
@@ -38,24 +36,39 @@ async function addInterest(
     collections.notifications.doc(notificationId),
   );
 
-  transaction.create(collections.interests.doc(interestId), {
-    id: interestId,
-    postId,
-    profileId,
-    postProfileId: post.profileId,
-    createdAt: now,
-  });
-  transaction.update(collections.posts.doc(postId), { interestCount: post.interestCount + 1 });
-  if (previousNotification) return [];
-  const event: NotificationEvent = {
-    id: notificationId,
-    kind: 'interest',
-    actorProfileId: profileId,
-    targetType: 'post',
-    targetId: postId,
-    postId,
+  return () => {
+    transaction.create(collections.interests.doc(interestId), {
+      id: interestId,
+      postId,
+      profileId,
+      postProfileId: post.profileId,
+      createdAt: now,
+    });
+    transaction.update(collections.posts.doc(postId), { interestCount: post.interestCount + 1 });
+    if (previousNotification) return [];
+    const event: NotificationEvent = {
+      id: notificationId,
+      kind: 'interest',
+      actorProfileId: profileId,
+      targetType: 'post',
+      targetId: postId,
+      postId,
+    };
+    return notifyRecipient(transaction, author, event, now);
   };
-  return notifyRecipient(transaction, author, event, now);
+}
+
+async function addInterest(
+  transaction: Transaction,
+  request: PostRequest,
+  context: AccountContext,
+): Promise<Delivery[]> {
+  const interestId = getInterestId(request.postId, request.profileId);
+  const [existingInterest, writeInterest] = await Promise.all([
+    readDocument(transaction, collections.interests.doc(interestId)),
+    deferError(prepareInterest(transaction, request, context)),
+  ]);
+  return existingInterest ? [] : writeInterest();
 }
 
 /** Withdrawing contacts nobody, so it works in every state of the post and despite a block. */
