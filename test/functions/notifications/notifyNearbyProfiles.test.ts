@@ -254,6 +254,17 @@ describe('a job that is delivered twice', () => {
   });
 });
 
+it('leaves a subscription unchanged when its sync is delivered twice, after a post', async () => {
+  await publishAndNotify();
+  const reference = subscriptions.doc(subscriber.id);
+  const subscription = (await reference.get()).data();
+
+  await syncSubscription(subscriber.id);
+  await syncSubscription(subscriber.id);
+
+  expect((await reference.get()).data()).toEqual(subscription);
+});
+
 describe('a job that stops after its first page', () => {
   const RECIPIENT_COUNT = SUBSCRIPTION_PAGE_SIZE + 20;
 
