@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenGutter } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
-import type { IconName } from './icons';
 import SelectableChip from './SelectableChip';
 
 type SingleSelection<T> = {
@@ -17,7 +16,7 @@ type MultipleSelection<T> = {
 };
 
 type Props<T> = (SingleSelection<T> | MultipleSelection<T>) & {
-  options: readonly { value: T; label: string; icon?: IconName }[];
+  options: readonly { value: T; label: string }[];
   /** Scrolls in one row from screen edge to screen edge instead of wrapping. */
   isScrollable?: boolean;
   /** Follows the last chip, for example a "See all" button. */
@@ -38,12 +37,12 @@ export default function ChipGroup<T extends string | number>(props: Props<T>): R
     else props.onValuesChange([...props.values, value]);
   }
 
-  const chips = props.options.map(({ value, label, icon }) => (
+  const chips = props.options.map(({ value, label }) => (
     <SelectableChip
       key={value}
       role={role}
       label={label}
-      icon={icon}
+
       isSelected={isSelected(value)}
       onPress={() => selectValue(value)}
     />

@@ -10,8 +10,8 @@ import IconButton from './IconButton';
 
 const COUNTER_THRESHOLD_RATIO = 0.9;
 
-type Props = Omit<AppTextInputProps, 'maxLength' | 'multiline' | 'style'> & {
-  /** The accessibility label and the default placeholder. */
+type Props = Omit<AppTextInputProps, 'maxLength' | 'multiline' | 'placeholder' | 'style'> & {
+  /** The accessibility label and the placeholder. */
   label: string;
   value: string;
   onSend: () => void;
@@ -24,7 +24,6 @@ type Props = Omit<AppTextInputProps, 'maxLength' | 'multiline' | 'style'> & {
 /** The text input and send button of comments and chat. Pass it as a screen's `footer`. */
 export default function ComposerBar({
   label,
-  placeholder = label,
   value,
   onSend,
   characterLimit,
@@ -58,7 +57,7 @@ export default function ComposerBar({
         {value === '' && (
           <View aria-hidden style={styles.placeholder}>
             <AppText color="onSurfaceVariant" numberOfLines={1}>
-              {placeholder}
+              {label}
             </AppText>
           </View>
         )}

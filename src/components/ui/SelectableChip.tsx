@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { playSelectionHaptic } from '@/utils/haptics';
 import AppPressable from './AppPressable';
-import type { IconName } from './icons';
 import Tag from './Tag';
 
 type Props = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** Shown while the chip is not selected. A selected chip shows a check mark. */
-  icon?: IconName;
   role?: 'checkbox' | 'radio';
 };
 
@@ -18,7 +15,6 @@ export default function SelectableChip({
   label,
   isSelected,
   onPress,
-  icon,
   role = 'checkbox',
 }: Props): ReactElement {
   function handlePress(): void {
@@ -37,7 +33,7 @@ export default function SelectableChip({
       <Tag
         label={label}
         tone={isSelected ? 'primary' : 'neutral'}
-        icon={isSelected ? 'check' : icon}
+        icon={isSelected ? 'check' : undefined}
         style={styles.capsule}
       />
     </AppPressable>
