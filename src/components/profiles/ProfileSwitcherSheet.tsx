@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PROFILES_PER_ACCOUNT } from '@domain/limits';
 import type { Profile } from '@domain/profile';
@@ -11,6 +11,7 @@ import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useUnreadCounts } from '@/hooks/chat/useUnreadCounts';
 import { useIsSuspended } from '@/hooks/session/useIsSuspended';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
+import { useDeferredSheetAction } from '@/hooks/useDeferredSheetAction';
 import { playSelectionHaptic } from '@/utils/haptics';
 import ProfileSwitcherRow from './ProfileSwitcherRow';
 
@@ -24,24 +25,18 @@ export default function ProfileSwitcherSheet({ isVisible, onClose }: Props): Rea
   const unreadCounts = useUnreadCounts();
   const switchProfile = useSwitchProfile();
   const [isLimitMessageVisible, setIsLimitMessageVisible] = useState(false);
-  const pendingActionRef = useRef<(() => void) | null>(null);
-
-  /** A switch renders every screen again, which would stall the closing animation. */
-  function closeThenRun(action: () => void): void {
-    pendingActionRef.current = action;
-    onClose();
-  }
+  // A switch renders every screen again, which would stall the closing animation.
+  const { closeWithAction, runPendingAction } = useDeferredSheetAction(onClose);
 
   function handleHidden(): void {
     setIsLimitMessageVisible(false);
-    pendingActionRef.current?.();
-    pendingActionRef.current = null;
+    runPendingAction();
   }
 
   function selectProfile({ id, name }: Profile): void {
     if (id === activeProfileId) return onClose();
     playSelectionHaptic();
-    closeThenRun(() => {
+    closeWithAction(() => {
       switchProfile(id);
       showToast(t('profiles.switcher.switched', { name }));
     });
@@ -49,7 +44,7 @@ export default function ProfileSwitcherSheet({ isVisible, onClose }: Props): Rea
 
   function addProfile(): void {
     if (profiles.length >= MAX_PROFILES_PER_ACCOUNT) setIsLimitMessageVisible(true);
-    else closeThenRun(() => router.navigate('/profile/new'));
+    else closeWithAction(() => router.navigate('/profile/new'));
   }
 
   return (

@@ -1,4 +1,5 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useDeferredSheetAction } from '@/hooks/useDeferredSheetAction';
 import AppIcon from './AppIcon';
 import type { IconName } from './icons';
 import ListRow from './ListRow';
@@ -28,18 +29,7 @@ export default function ActionMenuSheet({
   title,
   actions,
 }: Props): ReactElement {
-  const pendingActionRef = useRef<MenuAction | null>(null);
-
-  function selectAction(action: MenuAction): void {
-    pendingActionRef.current = action;
-    onClose();
-  }
-
-  function runPendingAction(): void {
-    const action = pendingActionRef.current;
-    pendingActionRef.current = null;
-    action?.onPress();
-  }
+  const { closeWithAction, runPendingAction } = useDeferredSheetAction(onClose);
 
   return (
     <Sheet isVisible={isVisible} onClose={onClose} onHidden={runPendingAction} title={title}>
@@ -53,7 +43,7 @@ export default function ActionMenuSheet({
           aria-selected={action.isSelected}
           hasPadding={false}
           trailing={action.isSelected ? <AppIcon name="checkCircle" color="primary" /> : null}
-          onPress={() => selectAction(action)}
+          onPress={() => closeWithAction(action.onPress)}
         />
       ))}
     </Sheet>
