@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
-import { cachePost, invalidatePostLists } from '@/hooks/posts/postQueries';
+import { cachePost, invalidatePostLists } from '@/hooks/posts/postCache';
 import { deleteDraft } from '@/services/drafts/draftMedia';
 import { getDraftKind, type PostDraft } from '@/services/drafts/postDraft';
 import { publishDraft } from '@/services/drafts/publishDraft';

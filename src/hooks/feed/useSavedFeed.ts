@@ -2,7 +2,7 @@ import { skipToken, useQuery, useQueryClient, type InfiniteData } from '@tanstac
 import type { FeedSegment } from '@domain/feed/feedFilter';
 import type { Post } from '@domain/post';
 import { useActiveProfile } from '@/contexts/SessionContext';
-import { POST_LISTS_KEY } from '@/hooks/posts/postQueries';
+import { POST_LISTS_KEY } from '@/hooks/posts/postCache';
 import { PERSISTED_QUERY_OPTIONS } from '@/hooks/queries/queryPersistence';
 
 /** The shape of every post list, so that `cachePost` keeps this one current too. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Post, PostDurationDays } from '@domain/post';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
-import { cachePost, cachePostRemoval, invalidatePostLists } from '@/hooks/posts/postQueries';
+import { cachePost, cachePostRemoval, invalidatePostLists } from '@/hooks/posts/postCache';
 import { useFormatters } from '@/i18n/useFormatters';
 import { deleteDraft } from '@/services/drafts/draftMedia';
 import { findDraftByPostId } from '@/services/drafts/draftStorage';

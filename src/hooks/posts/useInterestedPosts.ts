@@ -5,7 +5,7 @@ import type { ListState } from '@/components/ui/listState';
 import { useServices } from '@/contexts/ServicesContext';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import { fetchInterestedPostPage } from '@/database/postLists';
-import { POST_LISTS_KEY } from './postQueries';
+import { POST_LISTS_KEY } from './postCache';
 import { usePostList } from './usePostList';
 
 const LIST_NAME = 'interested';

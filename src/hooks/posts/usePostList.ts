@@ -13,7 +13,7 @@ import { useAccountData } from '@/contexts/SessionContext';
 import { useInfiniteListState } from '@/hooks/queries/useInfiniteListState';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { POST_LISTS_KEY } from './postQueries';
+import { POST_LISTS_KEY } from './postCache';
 
 /** A background refetch reads every loaded page again, so a longer list gets one less often. */
 const STALE_TIME_PER_PAGE_MS = 5 * MINUTE_MS;

@@ -3,7 +3,7 @@ import type { Profile } from '@domain/profile';
 import { reduceLocationPrecision } from '@domain/profileFormValues';
 import type { ProfileFormValues } from '@domain/profileSchema';
 import { useServices } from '@/contexts/ServicesContext';
-import { invalidatePostLists } from '@/hooks/posts/postQueries';
+import { invalidatePostLists } from '@/hooks/posts/postCache';
 
 export function useSaveProfile(
   profileId: string,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProfileSummary } from '@domain/profile';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
-import { invalidatePostLists } from '@/hooks/posts/postQueries';
+import { invalidatePostLists } from '@/hooks/posts/postCache';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { cacheProfileRemoval } from './profileQueries';
 
