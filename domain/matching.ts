@@ -48,7 +48,7 @@ function isAvailableOnEventDay({ availableDays }: Profile, post: Post): boolean 
 }
 
 /**
- * A profile matches when it is of the post's target type and has one value from each list in the post's
+ * A profile matches when it has the post's target type and one value from each list in the post's
  * filters. The caller's query decides the radius and leaves out profiles that are not on the map.
  */
 export function matchProfileToPost(profile: Profile, post: Post): ProfileMatch | null {

@@ -19,7 +19,8 @@ const CITY_RADIUS_FACTOR = 0.011;
  *
  * The data has no boundaries, so each city is a circle sized by its population. Among the circles
  * that contain `point`, it selects the least distance relative to the radius, so a town inside a
- * larger city's circle is still found at its centre. Outside every circle, it selects the nearest edge.
+ * larger city's circle is still found at its centre. Outside every circle, it selects the one with
+ * the nearest edge.
  */
 export function findNearestCity(index: CityIndex, point: Coordinates): City | null {
   let best: { row: CityRow; score: number } | null = null;

@@ -15,7 +15,7 @@ export async function deleteAuthUser(uid: string): Promise<void> {
   }
 }
 
-/** A block applies to `blockedAccountId`, so it is erased with that account and not with a profile. */
+/** A block applies to `blockedAccountId`, so it is erased with that account, not with a profile. */
 async function eraseBlockAgainstAccount(accountId: string): Promise<boolean> {
   const page = await blocks.where('blockedAccountId', '==', accountId).limit(1).get();
   const block = page.docs[0]?.data();

@@ -4,7 +4,7 @@ import { summarizeProfile, type ProfileSummary } from '@domain/profile';
 import { collections, getMessageCollection } from '../core/collections';
 import { readDocument } from '../core/transaction';
 
-type TargetSnapshot = Pick<Report, 'targetPath' | 'postId'> & { content: ReportedContent };
+type TargetCopy = Pick<Report, 'targetPath' | 'postId'> & { content: ReportedContent };
 
 const EMPTY_CONTENT = { title: '', text: '', photos: [], youtubeIds: [] };
 
@@ -16,10 +16,7 @@ async function loadAuthor(transaction: Transaction, id: string): Promise<Profile
   );
 }
 
-async function readPostSnapshot(
-  transaction: Transaction,
-  postId: string,
-): Promise<TargetSnapshot | null> {
+async function copyPost(transaction: Transaction, postId: string): Promise<TargetCopy | null> {
   const reference = collections.posts.doc(postId);
   const post = await readDocument(transaction, reference);
   if (post?.status !== 'active' && post?.status !== 'expired') return null;
@@ -31,10 +28,10 @@ async function readPostSnapshot(
   };
 }
 
-async function readCommentSnapshot(
+async function copyComment(
   transaction: Transaction,
   commentId: string,
-): Promise<TargetSnapshot | null> {
+): Promise<TargetCopy | null> {
   const reference = collections.comments.doc(commentId);
   const comment = await readDocument(transaction, reference);
   // A removed comment has no author.
@@ -44,10 +41,10 @@ async function readCommentSnapshot(
   return { targetPath: reference.path, postId: comment.postId, content };
 }
 
-async function readProfileSnapshot(
+async function copyProfile(
   transaction: Transaction,
   profileId: string,
-): Promise<TargetSnapshot | null> {
+): Promise<TargetCopy | null> {
   const reference = collections.profiles.doc(profileId);
   const profile = await readDocument(transaction, reference);
   if (!profile || profile.hidden) return null;
@@ -61,11 +58,11 @@ async function readProfileSnapshot(
   return { targetPath: reference.path, postId: null, content };
 }
 
-async function readMessageSnapshot(
+async function copyMessage(
   transaction: Transaction,
   { id, conversationId }: Extract<ReportTarget, { type: 'message' }>,
   reporterProfileId: string,
-): Promise<TargetSnapshot | null> {
+): Promise<TargetCopy | null> {
   if (!conversationId.split('_').includes(reporterProfileId)) return null;
   const reference = getMessageCollection(conversationId).doc(id);
   const message = await readDocument(transaction, reference);
@@ -76,19 +73,19 @@ async function readMessageSnapshot(
 }
 
 /** Null when the target is missing, already removed, or in a conversation of other profiles. */
-export function readTargetSnapshot(
+export function copyReportTarget(
   transaction: Transaction,
   target: ReportTarget,
   reporterProfileId: string,
-): Promise<TargetSnapshot | null> {
+): Promise<TargetCopy | null> {
   switch (target.type) {
     case 'post':
-      return readPostSnapshot(transaction, target.id);
+      return copyPost(transaction, target.id);
     case 'comment':
-      return readCommentSnapshot(transaction, target.id);
+      return copyComment(transaction, target.id);
     case 'profile':
-      return readProfileSnapshot(transaction, target.id);
+      return copyProfile(transaction, target.id);
     case 'message':
-      return readMessageSnapshot(transaction, target, reporterProfileId);
+      return copyMessage(transaction, target, reporterProfileId);
   }
 }

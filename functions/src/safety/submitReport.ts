@@ -6,7 +6,7 @@ import { prepareProfileQuotaUse } from '../core/rateLimiter';
 import { runTransaction } from '../core/transaction';
 import { prepareMediaRetention } from '../media/mediaUsage';
 import { queryOpenReports } from './openReports';
-import { readTargetSnapshot } from './reportedContent';
+import { copyReportTarget } from './reportedContent';
 
 /** Does nothing while the profile has an open report on the target. A block does not prevent it. */
 export function submitReport(
@@ -16,31 +16,31 @@ export function submitReport(
   const reference = collections.reports.doc();
 
   return runTransaction(async (transaction) => {
-    const snapshot = await readTargetSnapshot(transaction, target, profileId);
-    if (!snapshot) {
+    const copy = await copyReportTarget(transaction, target, profileId);
+    if (!copy) {
       throw new AppError(
         'REPORT_TARGET_NOT_FOUND',
         `${profileId} cannot read ${target.type} ${target.id}`,
       );
     }
     const ownReports = await transaction.get(
-      queryOpenReports(snapshot.targetPath).where('reporterProfileId', '==', profileId).limit(1),
+      queryOpenReports(copy.targetPath).where('reporterProfileId', '==', profileId).limit(1),
     );
     if (!ownReports.empty) return;
     const [consumeQuota, retainPhotos] = await Promise.all([
       prepareProfileQuotaUse(transaction, 'report', profileId, context),
-      prepareMediaRetention(transaction, reference.path, snapshot.content.photos, context.now),
+      prepareMediaRetention(transaction, reference.path, copy.content.photos, context.now),
     ]);
 
     consumeQuota();
     retainPhotos();
     transaction.create(reference, {
-      ...snapshot,
+      ...copy,
       id: reference.id,
       reporterProfileId: profileId,
       targetType: target.type,
       targetId: target.id,
-      targetProfileId: snapshot.content.author.id,
+      targetProfileId: copy.content.author.id,
       reason: fields.reason,
       note: fields.note || null,
       status: 'open',
