@@ -9,8 +9,6 @@ import { spacing } from '@/theme/spacing';
 import { joinDetails } from '@/utils/joinDetails';
 import ActivityLine from './ActivityLine';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 export default function ProfileHeading({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const getDistanceLabel = useDistanceLabel();
@@ -19,7 +17,7 @@ export default function ProfileHeading({ profile }: { profile: Profile }): React
     `@${profile.handle}`,
     t(`catalog.profileType.${profile.type}`),
     profile.city,
-    hasDistance && getDistanceLabel(profile).replace(' ', NO_BREAK_SPACE),
+    hasDistance && getDistanceLabel(profile),
   );
   return (
     <View style={styles.heading}>
