@@ -11,6 +11,8 @@ async function fetchOverDeviceNetwork(url, options) {
   if (!device.isConnected || fault?.stage === 'request') throw new TypeError('Request was lost');
   const response = await nodeFetch(url, options);
   if (fault?.stage === 'response') throw new TypeError('Response was lost');
+  // Node's json() creates arrays outside Jest's realm, which Firestore rejects in a query.
+  response.json = async () => JSON.parse(await response.text());
   return response;
 }
 
