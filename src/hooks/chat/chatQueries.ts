@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { getOtherProfileId, type Conversation, type Message } from '@domain/chat';
 import { getPairId } from '@domain/ids';
-import { canLoadNextPage, type ListState } from '@/components/ui/listState';
+import type { ListState } from '@/components/ui/listState';
 import { useServices } from '@/contexts/ServicesContext';
 import { useActiveProfile } from '@/contexts/SessionContext';
 import {
@@ -11,14 +10,13 @@ import {
   createMessageSource,
   fetchConversation,
 } from '@/database/conversations';
-import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 import { useLiveHistory } from '@/hooks/queries/useLiveHistory';
+import { useVisibleItems } from '@/hooks/queries/useVisibleItems';
 
 /** The listener stays attached on blur: reattaching after each chat would bill a page each time. */
 export function useConversations(): ListState<Conversation> {
   const { firestore } = useServices();
   const profileId = useActiveProfile().id;
-  const isProfileVisible = useIsProfileVisible();
   const isFocused = useIsFocused();
   const history = useLiveHistory({
     queryKey: ['conversations', profileId],
@@ -26,16 +24,7 @@ export function useConversations(): ListState<Conversation> {
   });
   // A covered list can lose its layout and report its end, which must not read older pages.
   const list = { ...history, hasNextPage: history.hasNextPage && isFocused };
-  const items = list.items.filter((item) => isProfileVisible(getOtherProfileId(item, profileId)));
-
-  // A page of blocked profiles leaves nothing to scroll, so scrolling cannot load the next one.
-  const needsNextPage = items.length === 0 && canLoadNextPage(list);
-  const loadNextPage = useEffectEvent(() => list.onLoadNextPage?.());
-  useEffect(() => {
-    if (needsNextPage) loadNextPage();
-  }, [needsNextPage]);
-
-  return { ...list, items, isLoading: list.isLoading || list.isLoadingNextPage || needsNextPage };
+  return useVisibleItems(list, (conversation) => getOtherProfileId(conversation, profileId));
 }
 
 /** Newest first. */

@@ -14,14 +14,13 @@ import {
 import { fetchNotificationTarget, type NotificationTarget } from '@/database/notificationTargets';
 import { getPostQueryOptions } from '@/hooks/posts/postQueries';
 import { useLiveHistory } from '@/hooks/queries/useLiveHistory';
-import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
+import { useVisibleItems } from '@/hooks/queries/useVisibleItems';
 import { useUnreadNotifications } from './useUnreadNotifications';
 
 /** The active profile's notifications, without those from blocked profiles. */
 export function useNotificationList(): ListState<AppNotification> {
   const { firestore } = useServices();
   const profileId = useActiveProfile().id;
-  const isProfileVisible = useIsProfileVisible();
   const unreadIds = useUnreadNotifications()?.map(({ id }) => id);
   const list = useLiveHistory({
     queryKey: ['notifications', profileId],
@@ -36,8 +35,8 @@ export function useNotificationList(): ListState<AppNotification> {
     return isStale ? { ...notification, read: true } : notification;
   }
 
-  const items = list.items.filter(({ actorProfileId }) => isProfileVisible(actorProfileId));
-  return { ...list, items: items.map(refreshReadState) };
+  const items = list.items.map(refreshReadState);
+  return useVisibleItems({ ...list, items }, ({ actorProfileId }) => actorProfileId);
 }
 
 /** Null when the target is gone, and undefined while that is unknown. */

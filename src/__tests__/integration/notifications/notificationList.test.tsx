@@ -171,6 +171,16 @@ describe('the list', () => {
     expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
   });
 
+  it('lists an older notification behind a full page from a blocked profile', async () => {
+    await storeUnreadNotifications(await createTestProfile({ name: 'Lia Souza' }), nina, 1);
+    await blockTestProfile(nina, bob);
+    await storeUnreadNotifications(bob, nina, 20);
+
+    await openList();
+
+    expect(await findRow(/Lia Souza wants to connect/)).toBeOnTheScreen();
+  });
+
   it('loads the next page at its end', async () => {
     await storeUnreadNotifications(bob, nina, 25);
     await openList();
