@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { DAY_MS } from '@domain/time';
 import { getSeedId } from '../../seed/seedId';
 import type { CaptureOptions, Scenario } from '../scenario';
 
@@ -38,6 +39,22 @@ const SCENARIOS: PostScenario[] = [
   { name: 'portuguese', ...PROMOTION, language: 'pt-BR', isMainScreen: true },
   { name: 'no-photos', ...SEEKING },
   { name: 'gig', path: getPostPath('jazz-jam'), loadedText: '4 comments' },
+  {
+    name: 'past-gig',
+    path: getPostPath('jazz-jam'),
+    loadedText: '4 comments',
+    async prepare(page) {
+      await page.clock.setSystemTime(Date.now() + 30 * DAY_MS);
+      await page.reload();
+      await page.getByText('Ended').waitFor();
+    },
+  },
+  {
+    name: 'author-portuguese',
+    path: getPostPath('nina-singer'),
+    loadedText: 'Quem combina',
+    language: 'pt-BR',
+  },
   { name: 'videos', path: getPostPath('jazz-drummer'), loadedText: '1 comment' },
   {
     name: 'author',
