@@ -38,6 +38,12 @@ const APIS_MISSING_IN_HERMES = [
   ),
 ].map((api) => ({ ...api, message: 'Hermes does not implement it.' }));
 
+const ROUTER_PUSH = {
+  object: 'router',
+  property: 'push',
+  message: 'A double tap would open the screen twice. Use router.navigate.',
+};
+
 function restrictImports(files, patterns) {
   const cachedReads = {
     name: 'firebase/firestore',
@@ -93,7 +99,7 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
-      'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES, ROUTER_PUSH],
     },
   },
   {

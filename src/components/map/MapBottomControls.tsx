@@ -53,7 +53,7 @@ export default function MapBottomControls({
           <IconButton
             icon="list"
             label={t('map.showList')}
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
           <IconButton
             icon="locate"

@@ -1,9 +1,9 @@
 import { closeApp, renderApp, restartApp } from '@test/app/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { updateStoredDocument } from '@test/app/adminFirestore';
 import { device } from '@test/app/device';
-import { pressControl } from '@test/app/interactions';
+import { fillField, pressControl } from '@test/app/interactions';
 import { setNetworkConnected } from '@test/app/network';
 import { createTestProfile } from '@test/support/accounts';
 
@@ -89,6 +89,27 @@ it('explains an unknown link', async () => {
   await renderSignedInApp('/no/such/screen');
 
   expect(await screen.findByText("This link doesn't go anywhere")).toBeOnTheScreen();
+});
+
+it.each(['Settings', 'Create a post'])('opens one screen for a double tap on %s', async (name) => {
+  await renderSignedInApp('/me');
+  const button = await screen.findByRole('button', { name });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await pressControl(/^(Back|Close)$/);
+  expect(await screen.findByRole('tab', { name: 'Me', selected: true })).toBeOnTheScreen();
+});
+
+it('leaves an open form for Create Profile when another device deletes the last profile', async () => {
+  const { account, api, id: profileId } = await createTestProfile();
+  await renderApp({ account, url: '/profile/edit' });
+  await fillField('Bio', 'Unsaved');
+
+  await api.deleteProfile({ profileId });
+
+  expect(await screen.findByRole('heading', { name: 'Create your profile' })).toBeOnTheScreen();
 });
 
 describe('a suspension', () => {
