@@ -5,6 +5,7 @@ import { getPairId } from '@domain/ids';
 import { getNotificationId, type AppNotification } from '@domain/notification';
 import { collections } from '../core/collections';
 import type { AccountContext } from '../core/context';
+import { prepareProfileQuotaUse } from '../core/rateLimiter';
 import { readDocument, runTransaction } from '../core/transaction';
 import { notifyRecipient, sendPushes, type Delivery } from '../notifications/notify';
 import { loadActingProfile } from '../profiles/loadProfile';
@@ -75,6 +76,14 @@ export async function requestConnection(
       return notifyConnectionEvent(transaction, recipient, event, now);
     }
 
+    const consumeQuota = await prepareProfileQuotaUse(
+      transaction,
+      'connectionRequest',
+      profileId,
+      context,
+    );
+
+    consumeQuota();
     saveConnection({
       id: getPairId(profileId, otherProfileId),
       fromProfileId: profileId,

@@ -1,9 +1,11 @@
 import { EMPTY_NETWORK } from '@domain/connection';
 import { getPairId } from '@domain/ids';
+import { PROFILE_RATE_LIMITS } from '@domain/limits';
 import { collections } from '@functions/core/collections';
 import { createTestProfile } from '@test/support/accounts';
 import { connectTestProfiles } from '@test/support/actions';
 import { createTestId } from '@test/support/builders';
+import { repeatSequentially } from '@test/support/posts';
 import {
   buildPairInput,
   createInProcessProfile,
@@ -18,6 +20,7 @@ let recipient;
 beforeEach(async () => {
   [sender, recipient] = await createProfilePair();
 });
+afterEach(() => jest.restoreAllMocks());
 
 const sendRequest = (actor, other) => actor.api.requestConnection(buildPairInput(actor, other));
 const acceptRequest = (actor, other) => actor.api.acceptConnection(buildPairInput(actor, other));
@@ -42,6 +45,17 @@ describe('requestConnection', () => {
     await sendRequest(sender, recipient);
 
     await expectPendingRequest();
+  });
+
+  it('rejects requests beyond the daily ceiling, also after cancelling them', async () => {
+    const maxCount = 3;
+    jest.replaceProperty(PROFILE_RATE_LIMITS.connectionRequest, 'maxCount', maxCount);
+    await repeatSequentially(maxCount, async () => {
+      await sendRequest(sender, recipient);
+      await removeConnection(sender, recipient);
+    });
+
+    await expect(sendRequest(sender, recipient)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
   });
 
   it('notifies the recipient', async () => {
