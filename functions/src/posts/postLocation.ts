@@ -24,7 +24,7 @@ export function buildPostLocation(
 
 /** A post stays where it was published, but loses precision when its author asks for less. */
 export function reducePostLocation(post: Stored<Post>, author: Stored<Profile>): PostLocation {
-  if (!author.isMapVisible) {
+  if (author.locationPrecision === 'city') {
     return buildPostLocation(getCityPoint(post.cityCenter, author.id), 'city');
   }
   if (post.locationPrecision === 'exact' && author.locationPrecision !== 'exact') {

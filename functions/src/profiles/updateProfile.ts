@@ -14,8 +14,7 @@ import { buildProfileContent, prepareProfileSave } from './profileContent';
 function isPostSyncNeeded(previous: Stored<Profile>, updated: Stored<Profile>): boolean {
   return (
     !isDeepStrictEqual(summarizeProfile(previous), summarizeProfile(updated)) ||
-    previous.locationPrecision !== updated.locationPrecision ||
-    previous.isMapVisible !== updated.isMapVisible
+    previous.locationPrecision !== updated.locationPrecision
   );
 }
 

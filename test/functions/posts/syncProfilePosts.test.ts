@@ -62,6 +62,12 @@ it('reduces a post to the city of its publication when the profile leaves the ma
   });
 });
 
+it('reduces a post to its city when the profile shows only a city', async () => {
+  await updateStudio({ location: buildLocationChoice(point, 'city') });
+
+  await waitForPost({ locationPrecision: 'city', ...getCityPoint(point, studio.id) });
+});
+
 it('keeps the newest name when the job of an earlier edit is delivered last', async () => {
   await updateStudio({ name: 'First name' });
   await updateStudio({ name: 'Second name' });
