@@ -1,4 +1,5 @@
 import { eraseAccount } from '../accounts/eraseAccount';
+import { eraseOrphanedConversations } from '../chat/eraseOrphanedConversations';
 import { syncPostVisibility } from '../moderation/syncPostVisibility';
 import { notifyNearbyProfiles } from '../notifications/notifyNearbyProfiles';
 import { erasePost } from '../posts/erasePost';
@@ -12,5 +13,6 @@ export const jobHandlers: Record<JobKind, JobHandler> = {
   syncPostVisibility,
   erasePost,
   eraseProfile,
+  eraseOrphanedConversations,
   eraseAccount,
 };

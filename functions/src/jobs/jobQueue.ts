@@ -9,6 +9,7 @@ export type JobKind =
   | 'syncPostVisibility'
   | 'erasePost'
   | 'eraseProfile'
+  | 'eraseOrphanedConversations'
   | 'eraseAccount';
 
 /** Work that is too large for one transaction. It holds an id only and reads current documents. */

@@ -9,7 +9,7 @@ import { subscriptions } from '../notifications/subscriptions';
 import { releaseHandle } from './handles';
 import { loadProfile } from './loadProfile';
 
-/** Deletes the profile's own documents, except `profileAccess`. A job erases what it created. */
+/** Deletes the profile's own documents, except `profileAccess`. Jobs erase what it created. */
 export async function prepareProfileDeletion(
   transaction: Transaction,
   profileId: string,
@@ -29,6 +29,7 @@ export async function prepareProfileDeletion(
     releaseAvatar();
     releaseHandle(transaction, profile.handle, accountId, now);
     enqueueJob(transaction, 'eraseProfile', profileId, now);
+    enqueueJob(transaction, 'eraseOrphanedConversations', profileId, now);
   };
 }
 
