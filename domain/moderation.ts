@@ -45,7 +45,7 @@ export type Report = {
   targetProfileId: string;
   /** The post that the target is, or belongs to. */
   postId: string | null;
-  /** Null once the report is resolved and its author's account is deleted. */
+  /** Null once the report is resolved and its author's profile is deleted. */
   content: ReportedContent | null;
   reason: (typeof REPORT_REASONS)[number];
   note: string | null;
@@ -56,7 +56,7 @@ export type Report = {
 /** The record of one decision on all the open reports of one target. */
 export type ModerationAction = {
   id: string;
-  moderatorAccountId: string;
+  /** No account id is stored, since it would let other moderators link this one's profiles. */
   moderatorProfileId: string;
   decision: ReportDecision;
   targetType: ReportTarget['type'];

@@ -5,21 +5,20 @@ import { hiddenContents } from './hiddenContents';
 
 const PAGE_SIZE = 100;
 
-/** The reporter's note goes with the copy, because it may quote or name the author. */
-export const ERASED_REPORT_FIELDS = { content: null, note: null };
-
 /**
- * Erases one page of the copies of a deleted profile's content, and returns whether more may
- * remain. An open report keeps its copy until resolveReport erases it.
+ * Erases one page of the copies of a deleted profile's content and of the notes in its reports, and
+ * returns whether more may remain. An open report stays whole until it is resolved.
  */
 export function eraseModerationData(profileId: string): Promise<boolean> {
   const undoCopyQuery = hiddenContents.where('profileId', '==', profileId);
   const mentionQuery = hiddenContents.where('target.mentions', 'array-contains', profileId);
   const noticeQuery = collections.moderationNotices.where('profileId', '==', profileId);
-  // Filtering on the copy itself makes an erased report leave the query.
-  const reportQuery = collections.reports
-    .where('content.author.id', '==', profileId)
-    .where('status', 'in', ['dismissed', 'actioned']);
+  const resolvedReports = collections.reports.where('status', 'in', ['dismissed', 'actioned']);
+  // Filtering on the erased field makes a report leave its query.
+  const reportQuery = resolvedReports.where('content.author.id', '==', profileId);
+  const noteQuery = resolvedReports
+    .where('reporterProfileId', '==', profileId)
+    .where('note', '!=', null);
 
   return runTransaction(async (transaction) => {
     const pages = await Promise.all([
@@ -27,8 +26,9 @@ export function eraseModerationData(profileId: string): Promise<boolean> {
       transaction.get(mentionQuery.limit(PAGE_SIZE)),
       transaction.get(noticeQuery.limit(PAGE_SIZE)),
       transaction.get(reportQuery.limit(PAGE_SIZE)),
+      transaction.get(noteQuery.limit(PAGE_SIZE)),
     ]);
-    const [undoCopies, mentioningCopies, notices, reports] = pages;
+    const [undoCopies, mentioningCopies, notices, reports, submittedReports] = pages;
     for (const snapshot of mentioningCopies.docs) {
       const { target } = snapshot.data();
       if (target.type !== 'comment') continue;
@@ -37,7 +37,9 @@ export function eraseModerationData(profileId: string): Promise<boolean> {
       });
     }
     for (const { ref } of [...undoCopies.docs, ...notices.docs]) transaction.delete(ref);
-    for (const { ref } of reports.docs) transaction.update(ref, ERASED_REPORT_FIELDS);
+    // The reporter's note goes with the copy, because it may quote or name the author.
+    for (const { ref } of reports.docs) transaction.update(ref, { content: null, note: null });
+    for (const { ref } of submittedReports.docs) transaction.update(ref, { note: null });
     return pages.some((page) => page.size === PAGE_SIZE);
   });
 }

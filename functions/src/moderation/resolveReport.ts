@@ -1,13 +1,29 @@
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 import { collections } from '../core/collections';
 import type { AccountContext } from '../core/context';
-import { readDocument, runTransaction } from '../core/transaction';
+import { readDocument, runTransaction, type PendingWrite } from '../core/transaction';
+import { enqueueJob } from '../jobs/jobQueue';
 import { prepareMediaRelease } from '../media/mediaUsage';
 import { queryOpenReports } from '../safety/openReports';
-import { ERASED_REPORT_FIELDS } from './eraseModerationData';
 import { prepareContentHide } from './hideContent';
 import { prepareSuspension } from './suspensions';
+
+/** A profile's erasure skips what an open report holds, so it runs again when that is resolved. */
+async function prepareDeferredErasures(
+  transaction: Transaction,
+  profileIds: string[],
+  now: Timestamp,
+): Promise<PendingWrite> {
+  const profiles = await Promise.all(
+    profileIds.map((id) => readDocument(transaction, collections.profiles.doc(id))),
+  );
+  const deletedProfileIds = profileIds.filter((_, index) => !profiles[index]);
+  return () => {
+    for (const id of deletedProfileIds) enqueueJob(transaction, 'eraseProfile', id, now);
+  };
+}
 
 /**
  * Applies one decision to every open report of the report's target. 'suspend' hides the content
@@ -30,9 +46,8 @@ export function resolveReport(
     }
 
     const { targetType, targetPath, targetProfileId } = report;
-    const [openReports, author, hideContent, suspendAccount] = await Promise.all([
+    const [openReports, hideContent, suspendAccount] = await Promise.all([
       transaction.get(queryOpenReports(targetPath)),
-      readDocument(transaction, collections.profiles.doc(targetProfileId)),
       decision === 'dismiss' ? null : prepareContentHide(transaction, actionId, report, now),
       decision === 'suspend'
         ? prepareSuspension(transaction, actionId, targetProfileId, account.id)
@@ -41,19 +56,22 @@ export function resolveReport(
     const photoReleases = await Promise.all(
       openReports.docs.map(({ ref }) => prepareMediaRelease(transaction, ref.path, now)),
     );
+    const reporterIds = openReports.docs.map((snapshot) => snapshot.data().reporterProfileId);
+    const enqueueErasures = await prepareDeferredErasures(
+      transaction,
+      [targetProfileId, ...reporterIds],
+      now,
+    );
 
     hideContent?.();
     suspendAccount?.();
     for (const releasePhotos of photoReleases) releasePhotos();
     for (const { ref } of openReports.docs) {
-      transaction.update(ref, {
-        status: decision === 'dismiss' ? 'dismissed' : 'actioned',
-        ...(author ? {} : ERASED_REPORT_FIELDS),
-      });
+      transaction.update(ref, { status: decision === 'dismiss' ? 'dismissed' : 'actioned' });
     }
+    enqueueErasures();
     transaction.create(actionReference, {
       id: actionId,
-      moderatorAccountId: account.id,
       moderatorProfileId: profileId,
       decision,
       targetType,

@@ -107,5 +107,6 @@ it('keeps the copy in an open report, with its photo, until the report is resolv
 
   await decideReport(moderator, reportId, 'dismiss');
 
+  await waitUntil(async () => expect(await fetchPhotoStatus(post.photos[0])).toBe(404));
   expect(await findPathsContaining(copiedValues)).toEqual([]);
 });

@@ -74,6 +74,13 @@ it('records who decided what', async () => {
   });
 });
 
+it("does not record the moderator's account id, which other moderators could read", async () => {
+  const actionId = await moderateTestTarget(moderator, 'suspend', 'post', post);
+
+  const action = await fetchDocument(collections.moderationActions, actionId);
+  expect(Object.values(action)).not.toContain(moderator.account.uid);
+});
+
 it('accepts a retry with the same actionId', async () => {
   const report = await submitTestReport(reporter, 'post', post);
   const actionId = await resolveTestReport(moderator, report, 'hide');
@@ -205,8 +212,41 @@ describe("after the author's profile is deleted", () => {
     await eraseTestProfile(author);
 
     await resolveTestReport(moderator, report, 'hide');
+    await waitForJobs(author.id);
 
     expect(await fetchReports(message)).toMatchObject([{ content: null, note: null }]);
     expect(await fetchAuthorDocuments(hiddenContents)).toEqual([]);
+  });
+});
+
+describe("after the reporter's profile is deleted", () => {
+  const note = 'I am Ana, and I paid for this amp';
+  let report;
+
+  beforeEach(async () => {
+    report = await submitTestReport(reporter, 'post', post, { note });
+  });
+
+  it('erases the note of a resolved report and keeps the copy', async () => {
+    await resolveTestReport(moderator, report, 'hide');
+
+    await eraseTestProfile(reporter);
+
+    expect(await fetchReports(post)).toMatchObject([{ note: null, content: report.content }]);
+  });
+
+  it("keeps an open report's note", async () => {
+    await eraseTestProfile(reporter);
+
+    expect(await fetchReports(post)).toMatchObject([{ note }]);
+  });
+
+  it('erases the note once the open report is resolved', async () => {
+    await eraseTestProfile(reporter);
+
+    await resolveTestReport(moderator, report, 'dismiss');
+    await waitForJobs(reporter.id);
+
+    expect(await fetchReports(post)).toMatchObject([{ note: null }]);
   });
 });
