@@ -19,6 +19,8 @@ import { handleWebRequest } from './web/handleWebRequest';
 const options = { region: FUNCTIONS_REGION };
 /** 540 seconds is the longest timeout that an event function can have. */
 const longRunningOptions = { ...options, timeoutSeconds: 540 };
+/** Concurrent sign-in code hashes take 16 MB each, which brings an instance close to 256 MiB. */
+const apiOptions = { ...options, memory: '512MiB' } as const;
 /** A request holds about three copies of its file, of up to 10 MB, in memory. */
 const mediaOptions = { ...options, cors: true, memory: '1GiB', concurrency: 25 } as const;
 
@@ -30,7 +32,7 @@ export function createFunctions(
 
   return {
     // One endpoint serves every callable, so one warm instance answers any tap.
-    api: onCall({ ...options, secrets }, async (request) => {
+    api: onCall({ ...apiOptions, secrets }, async (request) => {
       try {
         return await runCallable(request.data, {
           ...createContext(),
