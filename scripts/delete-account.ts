@@ -2,11 +2,11 @@
 // the project that GOOGLE_CLOUD_PROJECT names, with the operator's Application Default Credentials.
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
-import { runScript } from '@dev/server/processes';
 import { emailSchema } from '@domain/account';
 import { deleteAccountById } from '@functions/accounts/deleteAccount';
+import { runOperatorCommand } from './runOperatorCommand';
 
-runScript(async () => {
+runOperatorCommand(async () => {
   const email = emailSchema.safeParse(process.argv[2]).data;
   if (!email) throw new Error('Usage: npm run delete-account -- <email>');
   const { uid } = await getAuth().getUserByEmail(email);

@@ -1,10 +1,10 @@
 // Grants or revokes the moderator role in the project that GOOGLE_CLOUD_PROJECT names, with the
 // operator's Application Default Credentials.
-import { runScript } from '@dev/server/processes';
 import { emailSchema } from '@domain/account';
 import { setModeratorRole } from '@functions/moderation/setModeratorRole';
+import { runOperatorCommand } from './runOperatorCommand';
 
-runScript(async () => {
+runOperatorCommand(async () => {
   const [command, emailArgument] = process.argv.slice(2);
   const email = emailSchema.safeParse(emailArgument).data;
   if ((command !== 'grant' && command !== 'revoke') || !email) {
