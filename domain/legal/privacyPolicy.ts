@@ -44,8 +44,8 @@ export const privacyPolicy: LegalTranslations = {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'Your content stays until you delete it, its profile or your account. A photo that nothing uses is removed after 7 days. A sign-in code lasts 15 minutes. Server logs and alerts about nearby posts last 30 days, and crash reports up to 90 days.',
-          'Deleting your account erases your personal data, with two exceptions. Messages that you sent stay with their recipients, under “Deleted profile”. Content in an open report stays until the report is resolved.',
+          'Your content stays until you delete it, its profile or your account. If content is reported, moderators keep a copy until you delete its profile. A photo that nothing uses is removed after 7 days. A sign-in code lasts 15 minutes. Server logs and alerts about nearby posts last 30 days, and crash reports up to 90 days.',
+          'Deleting your account erases your personal data, with two exceptions. Messages that you sent stay with their recipients, under “Deleted profile”. Content in an open report stays until the report is resolved. What other people wrote is theirs, and may still name you.',
           'To prevent abuse we also keep random identifiers of deleted accounts and profiles and the record of moderators’ decisions, and we reserve a released @handle, as a hash, for 30 days.',
         ],
       },
@@ -101,8 +101,8 @@ export const privacyPolicy: LegalTranslations = {
       {
         heading: 'Por quanto tempo guardamos',
         paragraphs: [
-          'Seu conteúdo fica guardado até você excluir o conteúdo, o perfil ou a conta. Fotos sem uso são removidas após 7 dias. Um código de acesso vale por 15 minutos. Registros do servidor e avisos de publicações próximas ficam por 30 dias, e relatórios de falhas, por até 90 dias.',
-          'Excluir a conta apaga seus dados pessoais, com duas exceções. As mensagens que você enviou continuam com quem as recebeu, como “Perfil excluído”. O conteúdo de uma denúncia em aberto fica guardado até ela ser resolvida.',
+          'Seu conteúdo fica guardado até você excluir o conteúdo, o perfil ou a conta. Se um conteúdo for denunciado, a moderação guarda uma cópia até você excluir o perfil. Fotos sem uso são removidas após 7 dias. Um código de acesso vale por 15 minutos. Registros do servidor e avisos de publicações próximas ficam por 30 dias, e relatórios de falhas, por até 90 dias.',
+          'Excluir a conta apaga seus dados pessoais, com duas exceções. As mensagens que você enviou continuam com quem as recebeu, como “Perfil excluído”. O conteúdo de uma denúncia em aberto fica guardado até ela ser resolvida. O que outras pessoas escreveram pertence a elas e ainda pode citar você.',
           'Para evitar abusos, também mantemos identificadores aleatórios de contas e perfis excluídos e o histórico de decisões da moderação, e reservamos por 30 dias, como hash, o @ que foi liberado.',
         ],
       },
