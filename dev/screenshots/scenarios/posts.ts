@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { DAY_MS } from '@domain/time';
 import { getSeedId } from '../../seed/seedId';
+import { pressButton, scrollByDistance, waitForText } from '../pageActions';
 import type { CaptureOptions, Scenario } from '../scenario';
 
 type PostScenario = Pick<Scenario, 'login' | 'language'> &
@@ -16,18 +17,13 @@ function getPostPath(slug: string, suffix = ''): string {
   return `/post/${getSeedId(slug)}${suffix}`;
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function sendComment(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox').fill(text);
   await pressButton(page, 'Send');
 }
 
 async function scrollToEnd(page: Page): Promise<void> {
-  await page.mouse.move(195, 500);
-  await page.mouse.wheel(0, 10_000);
+  await scrollByDistance(page, 10_000);
 }
 
 const PROMOTION = { path: getPostPath('rehearsal-room'), loadedText: 'Bob Reis' };
@@ -204,7 +200,7 @@ function buildScenario({
     ...options,
     async run({ page, openPath, captureScreen }) {
       await openPath(path);
-      await page.getByText(loadedText).filter({ visible: true }).first().waitFor();
+      await waitForText(page, loadedText);
       await prepare?.(page);
       await captureScreen(`posts/${name}`, { isMainScreen });
     },
