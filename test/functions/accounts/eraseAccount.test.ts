@@ -1,12 +1,16 @@
 import { createDevContext } from '@dev/functions/inProcessApi';
-import { DAY_MS } from '@domain/time';
+import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { jobHandlers } from '@functions/jobs/jobHandlers';
 import { resumeStalledJobs, runJob } from '@functions/jobs/runJob';
 import { DOCUMENTS_PATH, FIRESTORE_URL, postJson } from '@test/support/emulator';
+import { waitForJobs } from '@test/support/storedState';
 import { waitUntil } from '@test/support/waitUntil';
 import { isolateJobQueue } from '../jobs/isolatedJobQueue';
 import { fetchPhotoStatus } from '../media/mediaClient';
 import { createAccountWithFullHistory, decideReport, reportContent } from './accountFixture';
+
+// Each scan downloads the whole database, which grows with every test file that has run.
+jest.setTimeout(10 * MINUTE_MS);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -46,6 +50,7 @@ describe('an account that has used every feature', () => {
     history = await createAccountWithFullHistory();
     matchesBeforeDeletion = await scanDatabase(history.personalValues);
     await history.account.api.deleteAccount({});
+    await waitForJobs(history.account.uid);
   });
 
   it('had personal data in each collection that can hold some', () => {
