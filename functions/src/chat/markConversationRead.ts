@@ -5,7 +5,7 @@ import { getPairId } from '@domain/ids';
 import { getNotificationId } from '@domain/notification';
 import { collections, getMessageCollection } from '../core/collections';
 import type { AccountContext } from '../core/context';
-import { readDocument, readDocuments, runTransaction } from '../core/transaction';
+import { readDocument, runTransaction } from '../core/transaction';
 
 const PAGE_SIZE = 200;
 
@@ -17,7 +17,13 @@ async function markPageRead(
 ): Promise<boolean> {
   const conversationId = getPairId(profileId, otherProfileId);
   const conversationReference = collections.conversations.doc(conversationId);
-  const conversation = await readDocument(transaction, conversationReference);
+  const notificationReference = collections.notifications.doc(
+    getNotificationId({ recipientProfileId: profileId, kind: 'message', targetId: conversationId }),
+  );
+  const [conversation, notification] = await Promise.all([
+    readDocument(transaction, conversationReference),
+    readDocument(transaction, notificationReference),
+  ]);
   const unreadCount = conversation?.unreadCounts[profileId] ?? 0;
   if (!conversation || unreadCount === 0) return false;
 
@@ -25,16 +31,12 @@ async function markPageRead(
   const unreadQuery = messages
     .where('senderProfileId', '==', otherProfileId)
     .where('readAt', '==', null);
-  const notificationReference = collections.notifications.doc(
-    getNotificationId({ recipientProfileId: profileId, kind: 'message', targetId: conversationId }),
-  );
-  const [page, notification] = await Promise.all([
-    readDocuments(transaction, unreadQuery.limit(PAGE_SIZE)),
-    readDocument(transaction, notificationReference),
-  ]);
+  // Outside the transaction, where its range lock could deadlock with sendMessage. The result
+  // still holds at the commit, because every change to it also writes the conversation.
+  const page = await unreadQuery.select().limit(PAGE_SIZE).get();
 
-  const remainingCount = page.length < PAGE_SIZE ? 0 : unreadCount - PAGE_SIZE;
-  for (const { id } of page) transaction.update(messages.doc(id), { readAt: now });
+  const remainingCount = page.size < PAGE_SIZE ? 0 : unreadCount - PAGE_SIZE;
+  for (const { ref } of page.docs) transaction.update(ref, { readAt: now });
   transaction.update(
     conversationReference,
     buildUnreadFields({ ...conversation.unreadCounts, [profileId]: remainingCount }),
