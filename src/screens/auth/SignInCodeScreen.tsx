@@ -60,7 +60,8 @@ function SignInCodeForm({ email, linkCode }: { email: string; linkCode: string }
 /** A link only fills in the code, so that it cannot sign anyone into a stranger's account unseen. */
 export default function SignInCodeScreen(): ReactElement {
   const params = useLocalSearchParams<{ email?: string; code?: string }>();
-  const email = emailSchema.safeParse(params.email).data;
+  // Expo Router decodes the query of an app link twice, which turns a plus sign into a space.
+  const email = emailSchema.safeParse(String(params.email).replaceAll(' ', '+')).data;
   if (!email) return <Redirect href="/sign-in-link" />;
   return <SignInCodeForm key={params.code} email={email} linkCode={String(params.code ?? '')} />;
 }

@@ -1,5 +1,6 @@
 import { renderApp } from '@test/app/renderApp';
 import { screen } from '@testing-library/react-native';
+import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL';
 import { readStoredDocument } from '@test/app/adminFirestore';
 import { fillField, findAlert, pressControl } from '@test/app/interactions';
 import { setNetworkConnected } from '@test/app/network';
@@ -159,7 +160,8 @@ describe('magic link', () => {
     const email = `ana+${createTestId()}@earshot.test`;
     await (await createTestUser()).api.requestSignInLink({ email, language: 'en' });
     const query = new URLSearchParams({ email, code: await fetchSignInCode(email) });
-    await renderApp({ url: `/sign-in-code?${query}` });
+    const routerPath = extractExpoPathFromURL([], `earshot://sign-in-code?${query}`);
+    await renderApp({ url: `/${routerPath}` });
 
     await pressControl('Sign in');
 
