@@ -75,5 +75,5 @@ export function moveCamera({ lat, lng }, spanDegrees) {
 }
 
 export async function setRadius(radiusKm) {
-  fireEvent(await screen.findByLabelText('Radius'), 'slidingComplete', radiusKm);
+  fireEvent(await screen.findByTestId('radius-slider'), 'slidingComplete', radiusKm);
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import ChipGroup from '@/components/ui/ChipGroup';
@@ -79,7 +79,7 @@ describe('RadiusSlider', () => {
   function renderSlider() {
     const onChange = jest.fn();
     render(<RadiusSlider radiusKm={25} onChange={onChange} />);
-    return { onChange, slider: screen.getByLabelText('Radius') };
+    return { onChange, slider: screen.getByTestId('radius-slider') };
   }
 
   it('shows the dragged radius without committing it', () => {
@@ -100,9 +100,11 @@ describe('RadiusSlider', () => {
   });
 
   it("commits a screen reader's increment", () => {
-    const { slider, onChange } = renderSlider();
+    const { onChange } = renderSlider();
+    // fireEvent would also find a handler that never reaches the native view.
+    const { onAccessibilityAction } = screen.getByRole('adjustable', { name: 'Radius' }).props;
 
-    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    act(() => onAccessibilityAction({ nativeEvent: { actionName: 'increment' } }));
 
     expect(onChange).toHaveBeenCalledWith(30);
   });

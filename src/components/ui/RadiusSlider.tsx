@@ -54,17 +54,23 @@ export default function RadiusSlider({
   }
 
   return (
-    <View style={[styles.row, style]}>
+    // The row is the accessible control, because Slider never calls its onAccessibilityAction.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLabel={label ?? t('common.radius')}
+      accessibilityValue={{ text: valueText }}
+      accessibilityActions={isDisabled ? undefined : ACCESSIBILITY_ACTIONS}
+      aria-disabled={isDisabled}
+      onAccessibilityAction={isDisabled ? undefined : handleAccessibilityAction}
+      style={[styles.row, style]}
+    >
       <AppText variant="footnote" style={styles.value}>
         {valueText}
       </AppText>
       <Slider
-        accessible
-        accessibilityRole="adjustable"
-        accessibilityLabel={label ?? t('common.radius')}
-        accessibilityValue={{ text: valueText }}
-        accessibilityActions={isDisabled ? undefined : ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+        testID="radius-slider"
+        importantForAccessibility="no"
         disabled={isDisabled}
         minimumValue={RADIUS_KM.min}
         maximumValue={RADIUS_KM.max}
