@@ -272,7 +272,7 @@ describe('the settings', () => {
   });
 
   it('store the alert radius', async () => {
-    fireEvent(await screen.findByLabelText('Alert radius'), 'slidingComplete', 60);
+    fireEvent(await screen.findByTestId('radius-slider'), 'slidingComplete', 60);
 
     await waitForStoredPrefs({ nearbyRadiusKm: 60 });
   });
