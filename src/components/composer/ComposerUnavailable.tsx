@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '@/components/ui/EmptyView';
-import { navigateBack } from '@/components/ui/navigateBack';
 import ScrollScreen from '@/components/ui/ScrollScreen';
+import { navigateBack } from '@/utils/navigation';
 
 type Props = { title: string; message?: string };
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import PostCardsSkeleton from '@/components/skeletons/PostCardsSkeleton';
 import EmptyView from '@/components/ui/EmptyView';
 import ErrorView from '@/components/ui/ErrorView';
-import { navigateBack } from '@/components/ui/navigateBack';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
+import { navigateBack } from '@/utils/navigation';
 
 /** The rules need the token's claim as well as the role, so no screen reads before it is there. */
 function ModeratorStack(): ReactElement {

@@ -4,10 +4,10 @@ import { REPORT_DECISIONS, type Report, type ReportDecision } from '@domain/mode
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { useResolveReport, useUndoDecision } from '@/hooks/moderation/moderationMutations';
 import { useConfirmation } from '@/hooks/useConfirmation';
+import { navigateBack } from '@/utils/navigation';
 
 const DECISION_BUTTONS = {
   dismiss: { variant: 'secondary', icon: 'check' },

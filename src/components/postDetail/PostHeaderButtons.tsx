@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Post } from '@domain/post';
 import ActionMenuSheet, { type MenuAction } from '@/components/ui/ActionMenuSheet';
 import IconButton from '@/components/ui/IconButton';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { useDeletePost } from '@/hooks/postDetail/postMutations';
 import { useSafetyActions } from '@/hooks/safety/useSafetyActions';
 import { useIsOwnProfile } from '@/hooks/session/useIsOwnProfile';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useShareLink } from '@/hooks/useShareLink';
+import { navigateBack } from '@/utils/navigation';
 
 export default function PostHeaderButtons({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();

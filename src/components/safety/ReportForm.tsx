@@ -8,10 +8,10 @@ import Button from '@/components/ui/Button';
 import EmptyView from '@/components/ui/EmptyView';
 import FormScreen from '@/components/ui/FormScreen';
 import FormTextField from '@/components/ui/FormTextField';
-import { navigateBack } from '@/components/ui/navigateBack';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { useReportForm } from '@/hooks/safety/useReportForm';
+import { navigateBack } from '@/utils/navigation';
 import ReportReasonField from './ReportReasonField';
 
 export default function ReportForm({ target }: { target: ReportTarget }): ReactElement {

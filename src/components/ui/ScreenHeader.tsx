@@ -6,9 +6,9 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, useScreenGutter } from '@/theme/layout';
 import { spacing } from '@/theme/spacing';
 import { BAR_TEXT_PROPS } from '@/theme/typography';
+import { navigateBack } from '@/utils/navigation';
 import AppText from './AppText';
 import IconButton from './IconButton';
-import { navigateBack } from './navigateBack';
 
 export type ScreenHeaderProps = {
   title?: string;

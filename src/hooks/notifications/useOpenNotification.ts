@@ -1,8 +1,8 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import type { AppNotification } from '@domain/notification';
-import { returnToTabs } from '@/components/ui/returnToTabs';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useSwitchProfile } from '@/hooks/session/useSwitchProfile';
+import { returnToTabs } from '@/utils/navigation';
 import { getNotificationPath } from './notificationContent';
 import { useMarkNotificationRead } from './notificationQueries';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { AlertButton } from 'react-native';
 import type { ReportTarget } from '@domain/moderation';
 import type { MenuAction } from '@/components/ui/ActionMenuSheet';
-import { returnToTabs } from '@/components/ui/returnToTabs';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData, useActiveProfile } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
+import { returnToTabs } from '@/utils/navigation';
 import { useChangeBlock, type BlockTarget } from './blockMutations';
 
 type SafetyActions = {

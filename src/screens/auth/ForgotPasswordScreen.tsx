@@ -6,11 +6,11 @@ import CredentialFormScreen from '@/components/auth/CredentialFormScreen';
 import SingleEmailField from '@/components/auth/SingleEmailField';
 import { useAnnouncement } from '@/components/ui/accessibility';
 import EmptyView from '@/components/ui/EmptyView';
-import { navigateBack } from '@/components/ui/navigateBack';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
 import { useLanguage } from '@/hooks/settings/useLanguage';
+import { navigateBack } from '@/utils/navigation';
 
 export default function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();

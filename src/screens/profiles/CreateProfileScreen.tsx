@@ -7,13 +7,13 @@ import AccountMenuButton from '@/components/profileForm/AccountMenuButton';
 import ProfileEditor from '@/components/profileForm/ProfileEditor';
 import ProfileTypePicker from '@/components/profileForm/ProfileTypePicker';
 import EmptyView from '@/components/ui/EmptyView';
-import { navigateBack } from '@/components/ui/navigateBack';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
 import { generateDocumentId } from '@/database/firestoreReads';
 import { useIsSuspended } from '@/hooks/session/useIsSuspended';
+import { navigateBack } from '@/utils/navigation';
 
 export default function CreateProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -10,12 +10,12 @@ import {
 import CredentialFormScreen from '@/components/auth/CredentialFormScreen';
 import Button from '@/components/ui/Button';
 import FormTextField from '@/components/ui/FormTextField';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
 import { useLanguage } from '@/hooks/settings/useLanguage';
+import { navigateBack } from '@/utils/navigation';
 
 export default function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();

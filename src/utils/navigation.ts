@@ -5,3 +5,8 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** Closes every screen that is pushed over the tabs. */
+export function returnToTabs(): void {
+  if (router.canDismiss()) router.dismissAll();
+}
