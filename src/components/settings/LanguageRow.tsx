@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from '@domain/catalog';
 import ActionMenuSheet from '@/components/ui/ActionMenuSheet';
 import ListRow from '@/components/ui/ListRow';
-import { selectedLanguageEntry } from '@/hooks/settings/useLanguage';
 import { useLocalValue } from '@/hooks/storage/useLocalValue';
+import { selectedLanguageEntry } from '@/hooks/useLanguage';
 
 export default function LanguageRow(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import Banner from '@/components/ui/Banner';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 
 export default function VerifyEmailBanner(): ReactElement | null {
   const { t } = useTranslation();

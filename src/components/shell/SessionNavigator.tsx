@@ -8,7 +8,7 @@ import { SessionContext } from '@/contexts/SessionContext';
 import { useIsOnline } from '@/hooks/connectivity/useIsOnline';
 import { usePendingSharedLink } from '@/hooks/session/usePendingSharedLink';
 import { useSessionState } from '@/hooks/session/useSessionState';
-import { useLanguageSync } from '@/hooks/settings/useLanguage';
+import { useLanguageSync } from '@/hooks/useLanguage';
 import AccountLoadingView from './AccountLoadingView';
 import StatusBanners from './StatusBanners';
 

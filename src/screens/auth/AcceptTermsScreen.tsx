@@ -11,7 +11,7 @@ import ListSection from '@/components/ui/ListSection';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignOut } from '@/hooks/session/useSignOut';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 
 const RULES = [
   { key: 'respect', icon: 'network' },

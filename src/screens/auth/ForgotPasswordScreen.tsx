@@ -9,7 +9,7 @@ import EmptyView from '@/components/ui/EmptyView';
 import ScrollScreen from '@/components/ui/ScrollScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 import { navigateBack } from '@/utils/navigation';
 
 export default function ForgotPasswordScreen(): ReactElement {

@@ -11,7 +11,7 @@ import FormTextField from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 
 function SignInCodeForm({ email, linkCode }: { email: string; linkCode: string }): ReactElement {
   const { t } = useTranslation();

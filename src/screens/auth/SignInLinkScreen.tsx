@@ -6,7 +6,7 @@ import CredentialFormScreen from '@/components/auth/CredentialFormScreen';
 import SingleEmailField from '@/components/auth/SingleEmailField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 
 export default function SignInLinkScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import EmailAndPasswordFields from '@/components/auth/EmailAndPasswordFields';
 import Button from '@/components/ui/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 
 export default function SignUpScreen(): ReactElement {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccountData } from '@/contexts/SessionContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
-import { useLanguage } from '@/hooks/settings/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 import { navigateBack } from '@/utils/navigation';
 
 export default function ChangePasswordScreen(): ReactElement {
