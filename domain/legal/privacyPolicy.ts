@@ -22,7 +22,7 @@ export const privacyPolicy: LegalTranslations = {
       {
         heading: 'Your location',
         paragraphs: [
-          'With your permission, the app reads your position while you use it, to search nearby and to place your profile. Your GPS position is never stored: your pin is another point in an area about 1 km across. If you pick a city or hide from the map, only a point near the city centre is stored.',
+          'With your permission, the app reads your position while you use it, to search nearby and to place your profile. Your GPS position is never stored: your pin is another point in an area about 1 km across. If you pick a city or hide from the map, only a point near the city center is stored.',
           'A business can choose to show its exact location and address.',
         ],
       },
@@ -72,7 +72,7 @@ export const privacyPolicy: LegalTranslations = {
         heading: 'O que armazenamos',
         paragraphs: [
           'Sua conta: e-mail, idioma, configurações e a data em que você aceitou os termos. Sua senha, se houver, é guardada apenas como hash.',
-          'O que você cria: perfis, publicações, fotos, comentários, interesses, conexões, mensagens, bloqueios e denúncias. Também guardamos suas notificações e o último dia de atividade de cada perfil.',
+          'O que você cria: perfis, anúncios, fotos, comentários, interesses, conexões, mensagens, bloqueios e denúncias. Também guardamos suas notificações e o último dia de atividade de cada perfil.',
           'Dados técnicos: registros do servidor, com endereços IP e os links acessados, e relatórios de falhas, com o modelo do aparelho e a versão do app. Os relatórios de falhas não incluem e-mail, texto de mensagens nem localização.',
         ],
       },
@@ -86,8 +86,8 @@ export const privacyPolicy: LegalTranslations = {
       {
         heading: 'Quem vê o quê',
         paragraphs: [
-          'Qualquer pessoa com conta pode ver seus perfis, publicações e comentários. Uma foto também pode ser aberta por quem receber o link dela. Outros usuários nunca veem seu e-mail, e seus perfis não aparecem como sendo da mesma conta.',
-          'Seu número de WhatsApp só é informado a quem toca em WhatsApp em uma publicação ativa na qual você ativou essa opção.',
+          'Qualquer pessoa com conta pode ver seus perfis, anúncios e comentários. Uma foto também pode ser aberta por quem receber o link dela. Outros usuários nunca veem seu e-mail, e seus perfis não aparecem como sendo da mesma conta.',
+          'Seu número de WhatsApp só é informado a quem toca em WhatsApp em um anúncio ativo no qual você ativou essa opção.',
           'No app, só os dois participantes podem ler uma conversa. Se uma mensagem for denunciada, a moderação vê uma cópia dela. As conversas não têm criptografia de ponta a ponta.',
         ],
       },
@@ -101,7 +101,7 @@ export const privacyPolicy: LegalTranslations = {
       {
         heading: 'Por quanto tempo guardamos',
         paragraphs: [
-          'Seu conteúdo fica guardado até você excluir o conteúdo, o perfil ou a conta. Se um conteúdo for denunciado, a moderação guarda uma cópia até você excluir o perfil. Fotos sem uso são removidas após 7 dias. Um código de acesso vale por 15 minutos. Registros do servidor e avisos de publicações próximas ficam por 30 dias, e relatórios de falhas, por até 90 dias.',
+          'Seu conteúdo fica guardado até você excluir o conteúdo, o perfil ou a conta. Se um conteúdo for denunciado, a moderação guarda uma cópia até você excluir o perfil. Fotos sem uso são removidas após 7 dias. Um código de acesso vale por 15 minutos. Registros do servidor e avisos de anúncios próximos ficam por 30 dias, e relatórios de falhas, por até 90 dias.',
           'Excluir a conta apaga seus dados pessoais, com duas exceções. As mensagens que você enviou continuam com quem as recebeu, como “Perfil excluído”. O conteúdo de uma denúncia em aberto fica guardado até ela ser resolvida. O que outras pessoas escreveram pertence a elas e ainda pode citar você.',
           'Para evitar abusos, também mantemos identificadores aleatórios de contas e perfis excluídos e o histórico de decisões da moderação, e reservamos por 30 dias, como hash, o @ que foi liberado.',
         ],
