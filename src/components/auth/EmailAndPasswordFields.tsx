@@ -19,7 +19,7 @@ export default function EmailAndPasswordFields({ form, isNewPassword }: Props): 
         control={form.control}
         name="email"
         label={t('auth.email')}
-        enterKeyHint="next"
+        returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -29,7 +29,7 @@ export default function EmailAndPasswordFields({ form, isNewPassword }: Props): 
         name="password"
         label={t('auth.password')}
         hint={isNewPassword ? t('auth.passwordHint') : undefined}
-        enterKeyHint="go"
+        returnKeyType="go"
         onSubmitEditing={form.submit}
       />
     </>

@@ -15,7 +15,7 @@ export default function SingleEmailField({ form }: Props): ReactElement {
       name="email"
       label={t('auth.email')}
       autoFocus
-      enterKeyHint="send"
+      returnKeyType="send"
       onSubmitEditing={form.submit}
     />
   );

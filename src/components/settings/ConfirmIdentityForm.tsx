@@ -33,7 +33,7 @@ export default function ConfirmIdentityForm({ onConfirmed }: Props): ReactElemen
         label={t('auth.password')}
         hint={t('settings.deletion.noPasswordHint')}
         autoFocus
-        enterKeyHint="done"
+        returnKeyType="done"
       />
       <Button
         variant="text"

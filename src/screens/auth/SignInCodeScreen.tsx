@@ -44,7 +44,7 @@ function SignInCodeForm({ email, linkCode }: { email: string; linkCode: string }
         autoCapitalize="characters"
         autoComplete="one-time-code"
         autoCorrect={false}
-        enterKeyHint="go"
+        returnKeyType="go"
         onSubmitEditing={form.submit}
       />
       <Button

@@ -50,7 +50,7 @@ export default function ChangePasswordScreen(): ReactElement {
         control={form.control}
         name="password"
         label={t('settings.password.current')}
-        enterKeyHint="next"
+        returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
@@ -60,7 +60,7 @@ export default function ChangePasswordScreen(): ReactElement {
         name="newPassword"
         label={t('settings.password.new')}
         hint={t('auth.passwordHint')}
-        enterKeyHint="done"
+        returnKeyType="done"
         onSubmitEditing={form.submit}
       />
       <Button
