@@ -36,20 +36,12 @@ function isInlineLink(control) {
   return control.type === 'Text' && getHostAncestors(control)[0]?.type === 'Text';
 }
 
-/**
- * WCAG exempts inline links and controls that the platform sizes. The slider library takes no style
- * for the native slider, which is 40 pt high on iOS.
- */
-function isExemptFromTargetSize(control) {
-  return isInlineLink(control) || control.type === 'RNCSlider';
-}
-
-/** Jest computes no layout, so the style must guarantee the size. */
+/** Jest computes no layout, so the style must guarantee the size. WCAG exempts inline links. */
 function hasMinimumTarget(control) {
   const { width, minWidth, height, minHeight } = StyleSheet.flatten(control.props.style) ?? {};
   const isWideEnough = width >= MIN_TARGET_SIZE || minWidth >= MIN_TARGET_SIZE;
   const isTallEnough = height >= MIN_TARGET_SIZE || minHeight >= MIN_TARGET_SIZE;
-  return isExemptFromTargetSize(control) || (isWideEnough && isTallEnough);
+  return isInlineLink(control) || (isWideEnough && isTallEnough);
 }
 
 /**

@@ -89,8 +89,14 @@ export default function RadiusSlider({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   // Wide enough for "100 km", so the track does not resize during a drag.
   value: { minWidth: 48, fontVariant: ['tabular-nums'] },
-  slider: { flex: 1, minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
 });
