@@ -1,9 +1,10 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 /** The same configuration for the release root and for the two Expo roots in dev/. */
 module.exports = function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+  // Expo's defaults, plus the debug id by which Sentry finds a bundle's source map.
+  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
   // For the city list.
   config.resolver.assetExts.push('txt');
   // A dev root imports the app from the repository above it.
