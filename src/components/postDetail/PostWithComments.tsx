@@ -20,6 +20,7 @@ import Button from '@/components/ui/Button';
 import ListScreen from '@/components/ui/ListScreen';
 import SectionLabel from '@/components/ui/SectionLabel';
 import { showToast } from '@/components/ui/toast';
+import { useActiveProfile } from '@/contexts/SessionContext';
 import { useUpdateCommentDraft } from '@/hooks/comments/commentDrafts';
 import { useCommentList } from '@/hooks/comments/useCommentList';
 import { useScrollToRow } from '@/hooks/comments/useScrollToRow';
@@ -34,6 +35,7 @@ type Props = { post: Post; linkedCommentId?: string };
 export default function PostWithComments({ post, linkedCommentId }: Props): ReactElement {
   const { t } = useTranslation();
   const isSuspended = useIsSuspended();
+  const isProfileHidden = useActiveProfile().hidden;
   const listRef = useRef<LegendListRef>(null);
   const inputRef = useRef<TextInput>(null);
   const updateDraft = useUpdateCommentDraft(post.id);
@@ -43,7 +45,7 @@ export default function PostWithComments({ post, linkedCommentId }: Props): Reac
   );
   const scrollToRow = useScrollToRow(listRef, list.items, linkedCommentId);
   const hasPhotos = post.photos.length > 0;
-  const canComment = !isSuspended && post.status !== 'hidden';
+  const canComment = !isSuspended && !isProfileHidden && post.status !== 'hidden';
 
   useEffect(() => {
     if (isLinkedCommentMissing) showToast(t('errors.COMMENT_NOT_FOUND'));

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ActionMenuSheet, { type MenuAction } from './ActionMenuSheet';
 import IconButton from './IconButton';
 
@@ -11,18 +10,13 @@ export default function ActionMenuButton({ actions, title, isLoading }: Props): 
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
   return (
     <>
       <IconButton
         icon="more"
         label={t('common.moreOptions')}
         isLoading={isLoading}
-        onPress={openMenu}
+        onPress={() => setIsVisible(true)}
       />
       <ActionMenuSheet
         isVisible={isVisible}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -46,6 +46,7 @@ export default function Sheet({
   return (
     <Modal
       isVisible={isVisible}
+      onModalWillShow={() => Keyboard.dismiss()}
       onBackButtonPress={onClose}
       onSwipeComplete={() => onClose()}
       {...hiddenEventProps}

@@ -1,5 +1,5 @@
 import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppError, getErrorCode } from '@domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { useServices } from '@/contexts/ServicesContext';
@@ -35,6 +35,7 @@ export function useLiveQuery<T>({ queryKey, subscribe, isPersisted }: Options<T>
   });
   const [failure, setFailure] = useState<{ keyHash: string; error: unknown } | null>(null);
   const [retryCount, setRetryCount] = useState(0);
+  const consecutiveErrorCount = useRef(0);
   const keyHash = hashKey(queryKey);
   const isEnabled = subscribe !== null;
 
@@ -44,11 +45,16 @@ export function useLiveQuery<T>({ queryKey, subscribe, isPersisted }: Options<T>
       onData(newData) {
         queryClient.setQueryData(queryKey, newData);
         setFailure(null);
+        consecutiveErrorCount.current = 0;
       },
       onError(error) {
         if (getErrorCode(error) === 'UNKNOWN') reportError(error);
         setFailure({ keyHash, error });
-        const delayMs = Math.min(SECOND_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
+        const delayMs = Math.min(
+          SECOND_MS * 2 ** consecutiveErrorCount.current,
+          MAX_RETRY_DELAY_MS,
+        );
+        consecutiveErrorCount.current += 1;
         retryTimeoutId ??= setTimeout(() => setRetryCount(retryCount + 1), delayMs);
       },
     });

@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import LegalSections from '@/components/settings/LegalSections';
@@ -11,12 +10,13 @@ import { useLegalDocument } from '@/hooks/settings/useLegalDocument';
 
 export default function SupportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { supportEmail } = useServices().config;
+  const { config, openUrl } = useServices();
+  const { supportEmail } = config;
   const { title, sections } = useLegalDocument('support');
 
-  // openURL rejects on a phone without a mail app.
+  // openUrl rejects on a phone without a mail app.
   function composeEmail(): void {
-    openURL(`mailto:${supportEmail}`).catch(async () => {
+    openUrl(`mailto:${supportEmail}`).catch(async () => {
       await setStringAsync(supportEmail);
       showToast(t('settings.supportAddressCopied'));
     });
