@@ -1,7 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { getPairId } from '@domain/ids';
 import Banner from '@/components/ui/Banner';
 import ScreenFrame from '@/components/ui/ScreenFrame';
@@ -52,7 +51,6 @@ export default function ConversationView({ otherProfileId, linkedPostId }: Props
   }
 
   function openMessageMenu(messageId: string): void {
-    Keyboard.dismiss();
     setMenu({ messageId, isVisible: true });
   }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { removeDuplicates } from '@domain/arrays';
 import { CURRENCY_CODES, getCountryCurrency } from '@domain/currency';
 import { joinAccessibilityLabel } from '@/components/ui/accessibility';
@@ -23,11 +23,6 @@ export default function CurrencyButton({ value, countryCode, onChange }: Props):
   const title = t('composer.currency.title');
   const suggestedCodes = removeDuplicates([getCountryCurrency(countryCode), ...COMMON_CURRENCIES]);
   const otherCodes = CURRENCY_CODES.filter((code) => !suggestedCodes.includes(code));
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
 
   function selectCurrency(currency: string): void {
     onChange(currency);
@@ -55,7 +50,7 @@ export default function CurrencyButton({ value, countryCode, onChange }: Props):
     <>
       <AppPressable
         accessibilityLabel={joinAccessibilityLabel(title, value)}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
         <AppText variant="subheadBold" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
