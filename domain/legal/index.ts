@@ -6,7 +6,7 @@ import { privacyPolicy } from './privacyPolicy';
 import { support } from './support';
 import { termsOfUse } from './termsOfUse';
 
-export type { LegalDocument, Operator };
+export type { LegalDocument };
 
 /** Each id is also the path of the document's page in the `web` function. */
 const LEGAL_DOCUMENTS = {

@@ -50,7 +50,7 @@ export type SeedComment = {
 
 export type SeedConnection = { from: string; to: string; ageMs: number; isPending?: boolean };
 
-export type SeedMessage = { slug?: string; sender: string; ageMs: number; text: string };
+type SeedMessage = { slug?: string; sender: string; ageMs: number; text: string };
 
 export type SeedConversation = {
   handles: [string, string];
