@@ -7,7 +7,7 @@ export type CaptureOptions = {
   isMainScreen?: boolean;
 };
 
-export type ScenarioContext = {
+type ScenarioContext = {
   page: Page;
   /** Starts the app at `path`, which may have a query string. */
   openPath: (path: string) => Promise<void>;
