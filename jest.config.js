@@ -3,6 +3,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const ES_MODULE_PACKAGES = 'firebase|@firebase|@notifee|@sentry|@formatjs|supercluster|kdbush';
+const WORKER_SETUP_PATH = '<rootDir>/test/support/selectWorkerEmulators.ts';
 const presets = ['babel-preset-expo'];
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
@@ -32,6 +33,7 @@ function createAppProject(platform, testMatch) {
       pattern.replace('.pnpm|', `.pnpm|${ES_MODULE_PACKAGES}|`),
     ),
     resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [WORKER_SETUP_PATH],
     setupFilesAfterEnv: [
       '<rootDir>/test/app/hermesGlobals.ts',
       '<rootDir>/test/app/nativeModuleMocks.ts',
@@ -48,7 +50,7 @@ module.exports = {
     createNodeProject('unit', ['<rootDir>/{domain,scripts,benchmarks}/**/__tests__/**/*.test.ts']),
     {
       ...createNodeProject('backend', ['<rootDir>/test/{functions,rules}/**/*.test.ts']),
-      setupFiles: ['<rootDir>/dev/server/connectAdminToEmulators.ts'],
+      setupFiles: [WORKER_SETUP_PATH, '<rootDir>/dev/server/connectAdminToEmulators.ts'],
     },
     createAppProject('ios', ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}', '!**/*.android.test.*']),
     createAppProject('android', [

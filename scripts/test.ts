@@ -1,14 +1,31 @@
 // Runs Jest against fresh emulators. Arguments are passed to Jest.
+import { availableParallelism } from 'node:os';
+import { getPortOffset } from '@dev/server/address';
 import { startEmulators } from '@dev/server/emulators';
 import { runProcess, runScript } from '@dev/server/processes';
 import { requireDeclaredIndexes } from './indexes/requireDeclaredIndexes';
 
-// Ports of its own let the tests run beside `npm run dev`.
-process.env.EARSHOT_PORT_OFFSET ??= '20';
+/** Ports of its own let the tests run beside `npm run dev`. */
+const FIRST_PORT_OFFSET = 200;
+const PORTS_PER_WORKER = 20;
+const MAX_WORKERS = 3;
 
 runScript(async () => {
   const jestArguments = process.argv.slice(2);
-  await startEmulators();
-  await runProcess('jest', jestArguments);
-  await requireDeclaredIndexes({ isFullRun: jestArguments.length === 0 });
+  const isSerial = jestArguments.includes('--runInBand');
+  const workerCount = isSerial ? 1 : Math.min(MAX_WORKERS, availableParallelism());
+  const portOffsets = Array.from(
+    { length: workerCount },
+    (_, index) => getPortOffset() + FIRST_PORT_OFFSET + index * PORTS_PER_WORKER,
+  );
+
+  await Promise.all(portOffsets.map((portOffset) => startEmulators({ portOffset })));
+  await runProcess(
+    'jest',
+    isSerial ? jestArguments : [`--maxWorkers=${workerCount}`, ...jestArguments],
+    {
+      env: { ...process.env, EARSHOT_WORKER_PORT_OFFSETS: portOffsets.join() },
+    },
+  );
+  await requireDeclaredIndexes(portOffsets, { isFullRun: jestArguments.length === 0 });
 });

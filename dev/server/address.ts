@@ -1,10 +1,14 @@
 import { DEV_PROJECT_ID, getPorts, LOOPBACK_HOST, type EmulatorAddress } from '../emulatorConfig';
 
 /** Read from the environment, so that child processes find the suite that started them. */
-export function getEmulatorAddress(): EmulatorAddress {
+export function getPortOffset(): number {
+  return Number(process.env.EARSHOT_PORT_OFFSET ?? 0);
+}
+
+export function getEmulatorAddress(portOffset = getPortOffset()): EmulatorAddress {
   return {
     host: process.env.EARSHOT_HOST ?? LOOPBACK_HOST,
-    ports: getPorts(Number(process.env.EARSHOT_PORT_OFFSET ?? 0)),
+    ports: getPorts(portOffset),
   };
 }
 

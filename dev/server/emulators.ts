@@ -2,17 +2,23 @@ import type { ChildProcess } from 'node:child_process';
 import { createWriteStream, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { buildSync } from 'esbuild';
 import firebaseConfig from '../../firebase.json';
 import { DEV_PROJECT_ID, type EmulatorAddress } from '../emulatorConfig';
-import { getBindHost, getEmulatorAddress } from './address';
+import { getBindHost, getEmulatorAddress, getPortOffset } from './address';
 import { startDevServer } from './devServer';
 import type { CaughtMail } from './mailCatcher';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { startProcess } from './processes';
 
-async function buildDevFunctions(entryPath: string): Promise<void> {
-  await build({
+type EmulatorOptions = {
+  onMail?: (mail: CaughtMail) => void;
+  functionsEntryPath?: string;
+  portOffset?: number;
+};
+
+function buildDevFunctions(entryPath: string): void {
+  buildSync({
     entryPoints: [entryPath],
     outfile: 'dev/functions/lib/index.js',
     bundle: true,
@@ -62,15 +68,16 @@ function waitUntilReady(emulators: ChildProcess, logPath: string): Promise<void>
 }
 
 /** Starts the Auth, Firestore and Functions emulators and the dev server, with no data. */
-export async function startEmulators(
-  onMail?: (mail: CaughtMail) => void,
+export async function startEmulators({
+  onMail,
   functionsEntryPath = 'dev/functions/index.ts',
-): Promise<void> {
-  const address = getEmulatorAddress();
+  portOffset = getPortOffset(),
+}: EmulatorOptions): Promise<void> {
+  const address = getEmulatorAddress(portOffset);
   const { metro, preview, ...backendPorts } = address.ports;
   requireEmulatorTools();
   await requireFreePorts(getBindHost(address), Object.values(backendPorts));
-  await buildDevFunctions(functionsEntryPath);
+  buildDevFunctions(functionsEntryPath);
   startDevServer(address, onMail);
 
   const emulators = startProcess(
@@ -87,7 +94,10 @@ export async function startEmulators(
       detached: true,
       env: {
         ...process.env,
+        EARSHOT_PORT_OFFSET: String(portOffset),
         METADATA_SERVER_DETECTION: 'none',
+        // In a run of minutes, the optimising compiler costs more CPU time than it saves.
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         // The CLI locates its hub through a file in TMPDIR, which two suites must not share.
         TMPDIR: mkdtempSync(path.join(tmpdir(), 'earshot-')),
       },

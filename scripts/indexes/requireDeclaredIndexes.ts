@@ -1,5 +1,6 @@
 import { DEV_PROJECT_ID } from '@dev/emulatorConfig';
 import { getEmulatorAddress } from '@dev/server/address';
+import { removeDuplicates } from '@domain/arrays';
 import { indexes as declaredIndexes } from '../../firestore.indexes.json';
 import {
   findMissingIndexes,
@@ -12,8 +13,8 @@ type IndexUsage = {
 };
 
 /** The composite indexes that the queries executed on the emulator would need in production. */
-async function fetchRequiredIndexes(): Promise<CompositeIndex[]> {
-  const { host, ports } = getEmulatorAddress();
+async function fetchRequiredIndexes(portOffset: number): Promise<CompositeIndex[]> {
+  const { host, ports } = getEmulatorAddress(portOffset);
   const project = `projects/${DEV_PROJECT_ID}`;
   const response = await fetch(
     `http://${host}:${ports.firestore}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
@@ -29,17 +30,20 @@ async function fetchRequiredIndexes(): Promise<CompositeIndex[]> {
 }
 
 /** The emulator runs any query without an index, so this is what catches a missing one. */
-export async function requireDeclaredIndexes({ isFullRun }: { isFullRun: boolean }): Promise<void> {
-  const requiredIndexes = await fetchRequiredIndexes();
+export async function requireDeclaredIndexes(
+  portOffsets: number[],
+  { isFullRun }: { isFullRun: boolean },
+): Promise<void> {
+  const requiredIndexes = (await Promise.all(portOffsets.map(fetchRequiredIndexes))).flat();
   if (isFullRun && requiredIndexes.length === 0) {
     throw new Error('The emulator reported no index usage for the whole test suite.');
   }
   const missingIndexes = findMissingIndexes(requiredIndexes, declaredIndexes);
   if (missingIndexes.length > 0) {
-    const entries = missingIndexes.map((index) => JSON.stringify(index)).join(',\n');
+    const entries = removeDuplicates(missingIndexes.map((index) => JSON.stringify(index))).join(
+      ',\n',
+    );
     throw new Error(`firestore.indexes.json lacks indexes that executed queries need:\n${entries}`);
   }
-  console.log(
-    `Indexes: all ${requiredIndexes.length} that the executed queries need are declared.`,
-  );
+  console.log('firestore.indexes.json declares every index that the executed queries need.');
 }

@@ -108,7 +108,7 @@ describe('marker card', () => {
     ['the chat', 'Message', (band) => `/chat/${band.id}`],
   ])('opens %s', async (_target, name, getExpectedPath) => {
     const { band } = await renderMapWithBand();
-    const pushSpy = jest.spyOn(router, 'push').mockImplementationOnce(() => {});
+    const pushSpy = jest.spyOn(router, 'navigate').mockImplementationOnce(() => {});
     await pressMarker(BAND_MARKER);
 
     await pressControl(name);
