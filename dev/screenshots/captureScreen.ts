@@ -25,16 +25,18 @@ async function applyVariant(
   await page.setViewportSize(viewport);
 }
 
+/** One for the whole run, because opening a window costs Chromium more than a screenshot. */
+let compositionPage: Page | undefined;
+
 async function saveSideBySide(browser: Browser, images: Buffer[], path: string): Promise<void> {
-  const page = await browser.newPage({ viewport: { width: 2200, height: 900 } });
+  compositionPage ??= await browser.newPage({ viewport: { width: 2200, height: 900 } });
   const tags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
-  await page.setContent(
+  await compositionPage.setContent(
     `<main style="display: inline-flex; align-items: start; gap: 12px; padding: 12px; background: #8892a4">${tags.join('')}</main>`,
   );
-  await page.locator('main').screenshot({ path });
-  await page.close();
+  await compositionPage.locator('main').screenshot({ path });
 }
 
 export async function captureScreen(

@@ -4,6 +4,7 @@ import { findCommand } from '../server/prerequisites';
 const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
+  '--disable-gpu',
   '--disable-sync',
   '--font-render-hinting=none',
   // Screens request YouTube thumbnails, and this run must reach loopback only.

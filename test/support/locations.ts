@@ -6,7 +6,7 @@ const ROW_COUNT = 25;
 const COLUMN_COUNT = 144;
 const KM_PER_LATITUDE_DEGREE = 111.195;
 
-/** A point that no other test uses, so tests share one database and run in parallel. */
+/** A point that no other test uses, so that tests can share a database. */
 export async function allocateTestArea() {
   const transform = {
     document: `${DOCUMENTS_PATH}/testCounters/area`,

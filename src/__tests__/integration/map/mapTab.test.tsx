@@ -108,12 +108,12 @@ describe('marker card', () => {
     ['the chat', 'Message', (band) => `/chat/${band.id}`],
   ])('opens %s', async (_target, name, getExpectedPath) => {
     const { band } = await renderMapWithBand();
-    const pushSpy = jest.spyOn(router, 'navigate').mockImplementationOnce(() => {});
+    const navigateSpy = jest.spyOn(router, 'navigate').mockImplementationOnce(() => {});
     await pressMarker(BAND_MARKER);
 
     await pressControl(name);
 
-    expect(pushSpy).toHaveBeenLastCalledWith(getExpectedPath(band));
+    expect(navigateSpy).toHaveBeenLastCalledWith(getExpectedPath(band));
   });
 
   it('closes on a press of the map', async () => {

@@ -115,6 +115,17 @@ describe('another city', () => {
     await screen.findByText(`Exploring ${cityName}`);
   }
 
+  it('leaves the city list unread at start-up', async () => {
+    const viewer = await createTestProfile();
+    await createNeighbor(viewer, 8, { name: 'Neighbour' });
+    const readTextFile = jest.fn();
+
+    await renderApp({ account: viewer.account, overrides: { readTextFile } });
+
+    await findMarker('Neighbour');
+    expect(readTextFile).not.toHaveBeenCalled();
+  });
+
   it('shows the profiles around the chosen city', async () => {
     const [city] = searchCityIndex(readCityIndex(), 'Ushuaia');
     const resident = await createTestProfile({ point: city, name: 'Resident' });

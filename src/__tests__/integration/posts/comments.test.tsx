@@ -1,6 +1,7 @@
 import { restartApp } from '@test/app/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredDocument } from '@test/app/adminFirestore';
+import { device } from '@test/app/device';
 import { fillField, pressAlertButton, pressControl } from '@test/app/interactions';
 import { dropNextRequest, setNetworkConnected } from '@test/app/network';
 import { createPostFixture, renderPost } from '@test/app/postDetail';
@@ -201,6 +202,30 @@ describe('a dropped connection', () => {
     await pressControl('Edit');
 
     expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Is Tuesday good?');
+  });
+});
+
+describe('the stored format of version 1', () => {
+  async function restartWithStoredValue(keyPrefix, buildValue) {
+    const { visitor, post, comment } = await renderCommentedPost();
+    const replyTarget = { commentId: comment.id, threadId: comment.id, authorName: 'Maré Alta' };
+    const value = buildValue(post.id, { text: 'Stored text', replyTarget });
+    device.mmkvStores.app.set(`${keyPrefix}.${visitor.id}`, JSON.stringify(value));
+    await restartApp({ url: `/post/${post.id}` });
+  }
+
+  it('opens as a draft', async () => {
+    await restartWithStoredValue('commentDrafts', (postId, draft) => ({ [postId]: draft }));
+
+    expect(await screen.findByDisplayValue('Stored text')).toBeOnTheScreen();
+  });
+
+  it('opens as an unsent comment', async () => {
+    await restartWithStoredValue('unsentComments', (postId, draft) => [
+      { id: 'a'.repeat(20), postId, ...draft },
+    ]);
+
+    expect(await screen.findByText('Stored text')).toBeOnTheScreen();
   });
 });
 
