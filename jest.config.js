@@ -45,7 +45,6 @@ function createAppProject(platform, testMatch) {
 module.exports = {
   // With a cold cache, a worker's first app test also transforms React Native.
   testTimeout: 300_000,
-  workerIdleMemoryLimit: '2GB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,scripts,benchmarks}/**/__tests__/**/*.test.ts']),
     {

@@ -5,10 +5,13 @@ import { startEmulators } from '@dev/server/emulators';
 import { runProcess, runScript } from '@dev/server/processes';
 import { requireDeclaredIndexes } from './indexes/requireDeclaredIndexes';
 
+const JEST_PATH = 'node_modules/.bin/jest';
 /** Ports of its own let the tests run beside `npm run dev`. */
 const FIRST_PORT_OFFSET = 200;
 const PORTS_PER_WORKER = 20;
 const MAX_WORKERS = 3;
+/** Without a limit a worker accumulates 2 GB of garbage, and exceeds the 500 ms it gets to exit. */
+const MAX_HEAP_MB = 1280;
 
 runScript(async () => {
   const jestArguments = process.argv.slice(2);
@@ -20,12 +23,11 @@ runScript(async () => {
   );
 
   await Promise.all(portOffsets.map((portOffset) => startEmulators({ portOffset })));
+  const workerArguments = isSerial ? [] : [`--maxWorkers=${workerCount}`];
   await runProcess(
-    'jest',
-    isSerial ? jestArguments : [`--maxWorkers=${workerCount}`, ...jestArguments],
-    {
-      env: { ...process.env, EARSHOT_WORKER_PORT_OFFSETS: portOffsets.join() },
-    },
+    'node',
+    [`--max-old-space-size=${MAX_HEAP_MB}`, JEST_PATH, ...workerArguments, ...jestArguments],
+    { env: { ...process.env, EARSHOT_WORKER_PORT_OFFSETS: portOffsets.join() } },
   );
   await requireDeclaredIndexes(portOffsets, { isFullRun: jestArguments.length === 0 });
 });

@@ -63,9 +63,16 @@ configure({ asyncUtilTimeout: 30_000 });
 // Offline tests make the SDK log each failed connection attempt.
 setLogLevel('silent');
 
-// WebChannel and the query cache leave timers of 45 seconds and more, which would block Jest's exit.
-const { setTimeout: setReferencedTimeout } = globalThis;
-globalThis.setTimeout = (...args) => setReferencedTimeout(...args).unref();
+// WebChannel and the query cache leave timers of 45 seconds and more. They would block Jest's exit
+// and keep this file's modules in the worker's heap.
+const timers = [];
+const { setTimeout: originalSetTimeout } = globalThis;
+globalThis.setTimeout = (...args) => {
+  const timer = originalSetTimeout(...args).unref();
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
 
 beforeEach(() => {
   // State changes come from the network at any time, so they cannot all be inside act().
