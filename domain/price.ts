@@ -11,7 +11,7 @@ const CURRENCY_NAME = [
   ...['kr', 'zł', 'kč', 'ft', 'fr', 'lei', 'rs', 'rp', 'rm', 'r', 's/', '円', '元', '원'],
 ].join('|');
 const CURRENCY_PREFIX_PATTERN = new RegExp(
-  `^(?:[a-z]{0,3} ?${CURRENCY_SYMBOL}|(?:${CURRENCY_NAME})(?!\\p{L})\\.?) ?`,
+  `^(?:[a-z]{0,3} ?${CURRENCY_SYMBOL}|(?:${CURRENCY_NAME})(?!\\p{L})\\.?):? ?`,
   'iu',
 );
 /** The letters before a trailing symbol are listed, because the "k" of "5k€" is a multiplier. */
