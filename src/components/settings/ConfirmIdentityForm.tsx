@@ -7,17 +7,24 @@ import Button from '@/components/ui/Button';
 import FormTextField from '@/components/ui/FormTextField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCredentialForm } from '@/hooks/auth/useCredentialForm';
+import { removePushRegistration } from '@/hooks/notifications/pushRegistration';
 
 type Props = { onConfirmed: () => Promise<void> };
 
 /** The last step of deleting an account whose sign-in is not recent. */
 export default function ConfirmIdentityForm({ onConfirmed }: Props): ReactElement {
   const { t } = useTranslation();
-  const { auth } = useServices();
+  const services = useServices();
   const form = useCredentialForm(passwordFormSchema, { password: '' }, async ({ password }) => {
-    await auth.confirmPassword(password);
+    await services.auth.confirmPassword(password);
     await onConfirmed();
   });
+
+  /** Unlike `useSignOut`, keeps the drafts: the user may sign in and decide against deleting. */
+  async function endSession(): Promise<void> {
+    await removePushRegistration(services);
+    await services.auth.signOut();
+  }
 
   return (
     <CredentialFormScreen
@@ -38,7 +45,7 @@ export default function ConfirmIdentityForm({ onConfirmed }: Props): ReactElemen
       <Button
         variant="text"
         label={t('settings.deletion.signInAgain')}
-        onPress={() => void auth.signOut()}
+        onPress={() => void endSession()}
       />
     </CredentialFormScreen>
   );

@@ -2,6 +2,7 @@ import { renderApp, restartApp } from '@test/app/renderApp';
 import notifee from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePushService } from '@dev/fakes/fakePushService';
+import { AppError } from '@domain/errors';
 import { fetchStoredDocuments, updateStoredDocument } from '@test/app/adminFirestore';
 import { createChatProfiles } from '@test/app/chat';
 import { device } from '@test/app/device';
@@ -251,6 +252,18 @@ describe('sign-out', () => {
 
   it('removes the device', async () => {
     await signOutFromSettings();
+
+    await waitForRegisteredDevices(deviceToken, []);
+  });
+
+  it('removes the device when account deletion asks for a new sign-in', async () => {
+    const refusal = new AppError('RECENT_SIGN_IN_REQUIRED', 'auth_time is 301 seconds old');
+    jest.spyOn(services.api, 'deleteAccount').mockRejectedValueOnce(refusal);
+    await pressControl('Delete account');
+    await pressControl('Delete my account');
+    await pressAlertButton('Delete');
+
+    await pressControl('Sign in again');
 
     await waitForRegisteredDevices(deviceToken, []);
   });
