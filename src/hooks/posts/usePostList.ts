@@ -10,6 +10,7 @@ import { summarizeProfile, type Profile } from '@domain/profile';
 import { MINUTE_MS, type EpochMs } from '@domain/time';
 import type { ListState } from '@/components/ui/listState';
 import { useAccountData } from '@/contexts/SessionContext';
+import { useDeletedProfileIds } from '@/hooks/profiles/profileQueries';
 import { useInfiniteListState } from '@/hooks/queries/useInfiniteListState';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -58,6 +59,7 @@ export function usePostList<Cursor>({
   const isFocused = useIsFocused();
   const isProfileVisible = useIsProfileVisible();
   const ownProfiles = useAccountData().profiles;
+  const deletedProfileIds = useDeletedProfileIds();
   const now = useCurrentTime();
 
   const options = infiniteQueryOptions({
@@ -81,10 +83,8 @@ export function usePostList<Cursor>({
   const pages = query.data?.pages;
   const posts = pages?.flatMap((page) => page.items) ?? fallbackPosts;
   const listedPosts = posts
-    .filter(
-      (post) =>
-        post.status !== 'deleted' && isProfileVisible(post.profileId) && isListed(post, now),
-    )
+    .filter((post) => post.status !== 'deleted' && !deletedProfileIds.includes(post.profileId))
+    .filter((post) => isProfileVisible(post.profileId) && isListed(post, now))
     .map((post) => applyOwnAuthor(post, ownProfiles));
   const list = useInfiniteListState(query, listedPosts, reloadFirstPage);
   return {

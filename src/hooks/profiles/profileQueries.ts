@@ -1,5 +1,6 @@
 import {
   queryOptions,
+  skipToken,
   useQuery,
   type QueryClient,
   type UseQueryOptions,
@@ -11,6 +12,8 @@ import { fetchProfile } from '@/database/profiles';
 import type { LoadState } from '@/hooks/queries/loadState';
 import { useIsProfileVisible } from '@/hooks/session/useIsProfileVisible';
 import type { Services } from '@/services/services';
+
+const DELETED_PROFILE_IDS_KEY = ['deletedProfileIds'];
 
 function getProfileQueryKey(profileId: string): readonly unknown[] {
   return ['profile', profileId];
@@ -33,6 +36,12 @@ export function cacheProfile(queryClient: QueryClient, profile: Profile): void {
 
 export function cacheProfileRemoval(queryClient: QueryClient, profileId: string): void {
   queryClient.setQueryData(getProfileQueryKey(profileId), null);
+  queryClient.setQueryData<string[]>(DELETED_PROFILE_IDS_KEY, (ids = []) => [...ids, profileId]);
+}
+
+/** The profiles that this device has deleted. Their posts exist until the erasure job has run. */
+export function useDeletedProfileIds(): string[] {
+  return useQuery<string[]>({ queryKey: DELETED_PROFILE_IDS_KEY, queryFn: skipToken }).data ?? [];
 }
 
 /** `data` is null for a deleted, hidden or blocked profile. Look-ups are batched and cached. */

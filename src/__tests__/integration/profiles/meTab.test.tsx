@@ -1,8 +1,9 @@
 import { renderApp, restartApp } from '@test/app/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getActivityDay } from '@domain/activity';
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { readStoredDocument, updateStoredDocument } from '@test/app/adminFirestore';
+import { createViewerAndAuthor, expectRowTitles } from '@test/app/feed';
 import { pressAlertButton, pressControl } from '@test/app/interactions';
 import { openProfileSwitcher, switchToProfile } from '@test/app/profileInteractions';
 import { createTestProfile } from '@test/support/accounts';
@@ -168,6 +169,19 @@ describe('deleting the active profile', () => {
     await deleteActiveProfile();
 
     expect(await findProfileHeading(band)).toBeOnTheScreen();
+  });
+
+  it('leaves its posts out of the feed before the server has erased them', async () => {
+    const { viewer, author } = await createViewerAndAuthor();
+    await publishTestPost(viewer, { title: 'Post of the deleted profile' });
+    await publishTestPost(author, { title: 'Post of a neighbour' });
+    const { api } = await openMeTab(viewer);
+    jest.spyOn(api, 'deleteProfile').mockResolvedValueOnce();
+    await deleteActiveProfile();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
+
+    await expectRowTitles(['Post of a neighbour']);
   });
 
   it('returns to Create Profile when it was the last one', async () => {
