@@ -1,3 +1,5 @@
+import '../../server/connectAdminToEmulators';
+import { collections } from '@functions/core/collections';
 import { getSeedId } from '../../seed/seedId';
 import { fillField, pressButton, stallFirestore, waitForText } from '../pageActions';
 import type { Scenario } from '../scenario';
@@ -92,6 +94,21 @@ export default [
       await pressButton(page, /^Mensagem,/);
       await waitForText(page, 'Mensagem denunciada');
       await captureScreen('safety/review-portuguese');
+    },
+  },
+  {
+    name: 'safety/moderation-empty',
+    login: 'moderator',
+    async run({ page, openPath, captureScreen }) {
+      const { docs: reports } = await collections.reports.get();
+      await Promise.all(reports.map((report) => report.ref.delete()));
+      try {
+        await openPath('/moderation');
+        await waitForText(page, 'No open reports');
+        await captureScreen('safety/queue-empty');
+      } finally {
+        await Promise.all(reports.map((report) => report.ref.set(report.data())));
+      }
     },
   },
   {
