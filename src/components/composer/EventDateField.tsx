@@ -8,6 +8,7 @@ import { joinAccessibilityLabel } from '@/components/ui/accessibility';
 import AppIcon from '@/components/ui/AppIcon';
 import AppPressable from '@/components/ui/AppPressable';
 import AppText from '@/components/ui/AppText';
+import { buildFieldBoxStyle } from '@/components/ui/fieldBoxStyle';
 import FieldMessage from '@/components/ui/FieldMessage';
 import IconButton from '@/components/ui/IconButton';
 import SectionLabel from '@/components/ui/SectionLabel';
@@ -16,7 +17,6 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useValidationMessage } from '@/i18n/useValidationMessage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
 import { getDeviceTimeZone } from '@/utils/timeZone';
 
@@ -95,15 +95,7 @@ export default function EventDateField({ form, isRequired }: Props): ReactElemen
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.field,
-    borderCurve: 'continuous',
-    backgroundColor: colors.surface,
-  },
+  box: buildFieldBoxStyle(colors),
   invalidBox: { borderColor: colors.error },
   button: {
     flex: 1,

@@ -2,10 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii } from '@/theme/radii';
 import { spacing } from '@/theme/spacing';
 import AppText from './AppText';
 import AppTextInput, { type AppTextInputProps } from './AppTextInput';
+import { buildFieldBoxStyle } from './fieldBoxStyle';
 import FieldMessage from './FieldMessage';
 import IconButton from './IconButton';
 import SectionLabel from './SectionLabel';
@@ -99,15 +99,7 @@ export default function TextField({
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.field,
-    borderCurve: 'continuous',
-    backgroundColor: colors.surface,
-  },
+  box: buildFieldBoxStyle(colors),
   focusedBox: {
     borderColor: colors.primary,
     outlineColor: colors.primary,
