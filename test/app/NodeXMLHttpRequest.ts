@@ -1,5 +1,6 @@
 import { request as createRequest } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
+import { runWithRequestLock } from '@test/support/requestLock';
 import { device } from './device';
 
 const READY_STATE = { opened: 1, headersReceived: 2, loading: 3, done: 4 };
@@ -67,8 +68,15 @@ export class NodeXMLHttpRequest {
       openRequests.delete(request);
       this.changeReadyState(READY_STATE.done);
     });
-    if (device.isConnected) request.end(body || undefined);
-    else request.destroy(new Error('The network is disconnected'));
+
+    const closing = new Promise((resolve) => request.on('close', resolve));
+    function sendBody() {
+      request.end(body || undefined);
+      return closing;
+    }
+    if (!device.isConnected) request.destroy(new Error('The network is disconnected'));
+    else if (body?.includes('addTarget')) runWithRequestLock('listen', sendBody);
+    else sendBody();
   }
 
   changeReadyState(readyState) {

@@ -1,5 +1,6 @@
 import { DEV_PROJECT_ID, getDevServerUrl, getEmulatedFunctionsUrl } from '@dev/emulatorConfig';
 import { getEmulatorAddress } from '@dev/server/address';
+import { runWithRequestLock } from './requestLock';
 
 export const emulatorAddress = getEmulatorAddress();
 
@@ -10,7 +11,7 @@ const { fetch: originalFetch } = globalThis;
 export function nodeFetch(url, options = {}) {
   const headers = new Headers(options.headers);
   headers.set('Connection', 'close');
-  return originalFetch(url, { ...options, headers });
+  return runWithRequestLock('write', () => originalFetch(url, { ...options, headers }));
 }
 
 const { host, ports } = emulatorAddress;
