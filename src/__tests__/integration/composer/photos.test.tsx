@@ -38,9 +38,9 @@ async function publishWithDroppedRequest(pattern, stage) {
   await screen.findByRole('button', { name: 'Retry' });
 }
 
-function runPhotoAction(name, actionName) {
-  const event = { nativeEvent: { actionName } };
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', event);
+async function runPhotoAction(name, actionName) {
+  const photoTile = await screen.findByRole('button', { name, disabled: false });
+  fireEvent(photoTile, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 async function waitForUploadCount(author, expectedCount) {
@@ -105,7 +105,7 @@ describe('order', () => {
   it('can be changed with a screen reader action', async () => {
     const author = await startTestPost();
     await addTestPhotos(buildTestPhotos(3));
-    runPhotoAction('Photo 1 of 3, Cover', 'Move later');
+    await runPhotoAction('Photo 1 of 3, Cover', 'Move later');
 
     const post = await submitTestPost(author);
 
@@ -120,7 +120,7 @@ describe('order', () => {
     });
     await renderApp({ account: author.account, url: `/compose?postId=${id}` });
     await screen.findByText('2 / 9');
-    runPhotoAction('Photo 2 of 2', 'Use as cover');
+    await runPhotoAction('Photo 2 of 2', 'Use as cover');
 
     const post = await submitTestPost(author);
 
@@ -216,7 +216,7 @@ describe('clean-up', () => {
     const { author } = await startPostWithReleaseStore(2);
     await publishWithDroppedRequest('publishPost', 'request');
 
-    runPhotoAction(/^Photo 1 of 2/, 'Remove photo');
+    await runPhotoAction(/^Photo 1 of 2/, 'Remove photo');
 
     expect(listPhotoFiles()).toHaveLength(1);
     await waitForUploadCount(author, 1);
@@ -238,7 +238,7 @@ describe('clean-up', () => {
     await submitTestPost(author);
     await pressControl('Edit');
     await screen.findByText('1 / 9');
-    runPhotoAction(/^Photo 1 of 1, Cover/, 'Remove photo');
+    await runPhotoAction(/^Photo 1 of 1, Cover/, 'Remove photo');
 
     await submitTestPost(author);
 
@@ -251,7 +251,7 @@ describe('clean-up', () => {
     const remove = jest.spyOn(mediaStore, 'remove');
     await pressControl('Edit');
     await screen.findByText('1 / 9');
-    runPhotoAction(/^Photo 1 of 1, Cover/, 'Remove photo');
+    await runPhotoAction(/^Photo 1 of 1, Cover/, 'Remove photo');
 
     await pressControl('Discard changes');
     await pressAlertButton('Discard');
