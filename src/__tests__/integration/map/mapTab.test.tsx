@@ -234,6 +234,10 @@ describe('more than 300 matches', () => {
     await screen.findByText(/\+ nearby$/);
   }
 
+  function selectMarker(id) {
+    act(() => screen.getByTestId('map').props.onMarkerPress({ nativeEvent: { id } }));
+  }
+
   it('shows the hint to zoom in', async () => {
     await renderTruncatedMap();
 
@@ -252,11 +256,13 @@ describe('more than 300 matches', () => {
     await renderTruncatedMap();
     moveCamera(viewer, 0.02);
     await waitFor(() => expect(getMarkerLabels().length).toBe(300));
-    await pressMarker('Copy 1,');
-    const { identifier } = (await findMarker('Copy 2,')).props;
+    const markers = [await findMarker('Copy 1,'), await findMarker('Copy 2,')];
+    const [firstId, secondId] = markers.map(({ props }) => props.identifier);
+    // No `await` from here on, so that no timer or search result adds a render.
+    selectMarker(firstId);
     recordMarkerRender.mockClear();
 
-    act(() => screen.getByTestId('map').props.onMarkerPress({ nativeEvent: { id: identifier } }));
+    selectMarker(secondId);
 
     expect(recordMarkerRender).toHaveBeenCalledTimes(2);
   });
