@@ -138,6 +138,8 @@ describe('writing', () => {
   it('re-renders no comment row while typing', async () => {
     const renderRow = jest.spyOn(require('@/components/comments/CommentRow'), 'default');
     await renderCommentedPost();
+    // The first event also commits renders that a network response has scheduled.
+    ['x', ''].forEach((text) => typeWithCaret(text));
     const renderCount = renderRow.mock.calls.length;
 
     ['H', 'Hi', 'Hi @', 'Hi @m'].forEach((text) => typeWithCaret(text));
