@@ -45,6 +45,8 @@ function createAppProject(platform, testMatch) {
 module.exports = {
   // With a cold cache, a worker's first app test also transforms React Native.
   testTimeout: 300_000,
+  // A worker's exit time grows with its memory, and Jest warns when it exceeds 500 ms.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,scripts,benchmarks}/**/__tests__/**/*.test.ts']),
     {

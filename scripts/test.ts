@@ -10,7 +10,7 @@ const JEST_PATH = 'node_modules/.bin/jest';
 const FIRST_PORT_OFFSET = 200;
 const PORTS_PER_WORKER = 20;
 const MAX_WORKERS = 3;
-/** Without a limit a worker accumulates 2 GB of garbage, and exceeds the 500 ms it gets to exit. */
+/** A limit makes a worker collect its garbage instead of growing its heap. */
 const MAX_HEAP_MB = 1280;
 
 runScript(async () => {
